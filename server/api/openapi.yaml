@@ -242,7 +242,7 @@ components:
     LocalDate:
       type: string
       description: A calendar date in the device's time zone.
-      pattern: '^[0-9]{4}-[0-9]{2}-[0-9]{2}$'
+      pattern: '^[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])$'
       example: '2026-10-25'
     ExamId:
       type: string
