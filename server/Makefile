@@ -1,0 +1,19 @@
+.PHONY: generate check-generated lint test bench
+
+generate:
+	go generate ./...
+
+# Compares the generator's output with the file on disk, and changes nothing.
+check-generated:
+	@cd api && go tool oapi-codegen -config oapi-codegen.yaml openapi.yaml | diff -u api.gen.go - \
+		|| { echo 'api/api.gen.go is stale: run "make generate"'; exit 1; }
+
+# The linter has its own module file, so that its dependencies stay out of go.mod. It runs gofmt too.
+lint:
+	go tool -modfile=tools/go.mod golangci-lint run ./...
+
+test:
+	go test -race -count=1 -timeout=5m ./...
+
+bench:
+	go run ./dev/bench $(BENCH_FLAGS)
