@@ -9,8 +9,9 @@ import (
 	"sync"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"dobotore/server/api"
 	"dobotore/server/internal/answerrate"
@@ -19,8 +20,6 @@ import (
 	"dobotore/server/internal/contact"
 	"dobotore/server/internal/study"
 )
-
-const minGzipBytes = 1024
 
 // StudyStore holds private study records.
 type StudyStore interface {
@@ -74,6 +73,7 @@ type Server struct {
 	settings     config.Serve
 	schemas      requestSchemas
 	router       *gin.Engine
+	handler      http.Handler
 	shutdown     chan struct{}
 	eventStreams sync.WaitGroup
 }
@@ -97,11 +97,16 @@ func NewServer(settings config.Serve, dependencies Dependencies) (*Server, error
 		return nil, err
 	}
 	server.registerRoutes()
+	compressResponses, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, err
+	}
+	server.handler = compressResponses(server.router)
 	return server, nil
 }
 
 func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	s.router.ServeHTTP(writer, request)
+	s.handler.ServeHTTP(writer, request)
 }
 
 // CloseEventStreams closes the WebSockets, which http.Server.Shutdown does not track.
@@ -137,7 +142,6 @@ func (s *Server) registerRoutes() {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithError(c, newInvalidRequestError(err)) },
 	}
 	limits := s.settings.RateLimits
-	compress := gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes))
 	limitAddress := limitRequests(limits.AddressPerMinute, time.Minute, getAddressKey, errRateLimited)
 	limitUser := limitRequests(limits.UserPerMinute, time.Minute, getUserID, errRateLimited)
 	limitContact := limitRequests(limits.ContactPerHour, time.Hour, getAddressKey, errRateLimited)
@@ -149,13 +153,13 @@ func (s *Server) registerRoutes() {
 	s.router.POST("/v1/answers", limitAnswers, handlers.ContributeAnswer)
 
 	public := s.router.Group("/v1", limitAddress)
-	public.GET("/rates", compress, handlers.ListRates)
+	public.GET("/rates", handlers.ListRates)
 	public.GET("/rates/:questionId", handlers.GetRate)
 	public.POST("/contact", limitContact, handlers.SendContactMessage)
 	public.GET("/sync/events", handlers.StreamSyncEvents) // authenticates by its first message
 
 	authenticated := public.Group("", s.requireUser, limitUser)
-	authenticated.GET("/sync", compress, handlers.PullRecords)
+	authenticated.GET("/sync", handlers.PullRecords)
 	authenticated.PUT("/sync", handlers.PushRecords)
 	authenticated.DELETE("/sync", handlers.DeleteRecords)
 }
