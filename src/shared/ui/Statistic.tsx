@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+
+interface StatisticProps {
+  label: string;
+  value: string | number;
+  unit?: string;
+}
+
+export function Statistic({ label, value, unit = '' }: StatisticProps) {
+  return (
+    <View accessible aria-label={`${label} ${value}${unit}`}>
+      <Text size="xs" color="muted-foreground">
+        {label}
+      </Text>
+      <Text size="2xl" isBold>
+        {value}
+        <Text size="sm" color="muted-foreground">
+          {unit}
+        </Text>
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+const SIZE_CLASSES = {
+  xs: 'text-xs',
+  sm: 'text-sm',
+  base: 'text-base',
+  lg: 'text-lg',
+  '2xl': 'text-2xl',
+  '3xl': 'text-3xl',
+};
+
+const COLOR_CLASSES = {
+  foreground: 'text-foreground',
+  'muted-foreground': 'text-muted-foreground',
+  primary: 'text-primary',
+  'primary-foreground': 'text-primary-foreground',
+  'accent-foreground': 'text-accent-foreground',
+  background: 'text-background',
+  success: 'text-success',
+  warning: 'text-warning',
+  destructive: 'text-destructive',
+};
+
+export type TextColor = keyof typeof COLOR_CLASSES;
+
+interface TextProps extends NativeTextProps {
+  size?: keyof typeof SIZE_CLASSES;
+  color?: TextColor;
+  isBold?: boolean;
+}
+
+/** Text in the app's font. `className` is for layout; the props set the type style. */
+export function Text({
+  size = 'base',
+  color = 'foreground',
+  isBold = false,
+  className = '',
+  ...textProps
+}: TextProps) {
+  const fontClass = isBold ? 'font-bold' : 'font-regular';
+  return (
+    <NativeText
+      className={`${fontClass} ${SIZE_CLASSES[size]} ${COLOR_CLASSES[color]} ${className}`}
+      {...textProps}
+    />
+  );
+}
