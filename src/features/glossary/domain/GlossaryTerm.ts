@@ -1,0 +1,7 @@
+export interface GlossaryTerm {
+  id: string;
+  term: string;
+  /** Hiragana. */
+  reading: string;
+  definition: string;
+}

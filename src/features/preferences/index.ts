@@ -1,0 +1,8 @@
+export { openPreferenceStore } from './application/openPreferenceStore';
+export { FuriganaToggle } from './components/FuriganaToggle';
+export { TEXT_SIZE_LABELS, type TextSize } from './domain/Preferences';
+export {
+  PreferencesProvider,
+  usePreferences,
+  useUpdatePreferences,
+} from './hooks/usePreferences';
