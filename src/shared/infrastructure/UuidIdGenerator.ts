@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { v5 as createUuidV5 } from 'uuid';
 import type { IdGenerator } from '../application/ports';
 
 // Part of the stored format: another namespace would change every name-based id.
@@ -9,7 +10,8 @@ export class UuidIdGenerator implements IdGenerator {
     return uuid.v4();
   }
 
+  // The v5 of react-native-uuid is not RFC 9562: it uses the hash's hex digits as bytes.
   createNameBasedId(name: string): string {
-    return uuid.v5(name, UUID_NAMESPACE) as string;
+    return createUuidV5(name, UUID_NAMESPACE);
   }
 }
