@@ -47,6 +47,8 @@ module.exports = {
       lg: ['1.125rem', '1.75rem'],
       '2xl': ['1.5rem', '2rem'],
       '3xl': ['1.875rem', '2.375rem'],
+      // A line height pushes single-line input text off centre on iOS.
+      input: '1rem',
       // Question text and its furigana, named by the size of the text in points.
       'reading-15': ['0.9375rem', '1.625rem'],
       'reading-17': ['1.0625rem', '1.8125rem'],

@@ -43,10 +43,16 @@ export class PersistedStore<State> implements ReadableStore<State> {
   subscribe = (listener: () => void): Unsubscribe =>
     this.store.subscribe(listener);
 
-  /** Writes the new state, then publishes it. A failed write changes nothing. */
+  /**
+   * Writes the new state, then publishes it. A failed write changes nothing.
+   * Returning the same object from `getNextState` skips the write.
+   */
   updateState(getNextState: (state: State) => State): Promise<void> {
     return this.queue.runTask(async () => {
       const state = getNextState(this.getState());
+      if (state === this.getState()) {
+        return;
+      }
       const envelope: Envelope<State> = {
         formatVersion: FORMAT_VERSION,
         state,

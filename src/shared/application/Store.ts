@@ -35,3 +35,9 @@ export function subscribeToActivation(
     }
   });
 }
+
+export function combineSubscriptions(
+  subscriptions: readonly Unsubscribe[],
+): Unsubscribe {
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

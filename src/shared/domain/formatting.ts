@@ -16,3 +16,7 @@ export function formatDuration(durationSec: number): string {
   }
   return minutes > 0 ? `${minutes}分${seconds}秒` : `${seconds}秒`;
 }
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('ja-JP');
+}

@@ -1,5 +1,8 @@
 import { Children, Fragment, type PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Icon, type IconGlyph } from './Icon';
+import { Text } from './Text';
+import type { ColorToken } from './theme/palette';
 
 export function Card({ className = '', ...viewProps }: ViewProps) {
   return (
@@ -7,6 +10,23 @@ export function Card({ className = '', ...viewProps }: ViewProps) {
       className={`rounded-xl border border-border bg-card p-4 ${className}`}
       {...viewProps}
     />
+  );
+}
+
+interface CardTitleProps {
+  icon: IconGlyph;
+  title: string;
+  color?: ColorToken;
+}
+
+export function CardTitle({ icon, title, color = 'primary' }: CardTitleProps) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon glyph={icon} color={color} />
+      <Text role="heading" isBold className="shrink">
+        {title}
+      </Text>
+    </View>
   );
 }
 

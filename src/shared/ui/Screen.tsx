@@ -5,7 +5,12 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The centred column. A virtualised list uses it as its `contentContainerClassName`. */
@@ -49,6 +54,15 @@ export function Screen({
         <View style={{ paddingBottom }} />
       )}
     </View>
+  );
+}
+
+/** A `Screen` that stays above the keyboard. Edge-to-edge Android does not resize the window. */
+export function KeyboardAvoidingScreen(props: PropsWithChildren<ScreenProps>) {
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <Screen {...props} />
+    </KeyboardAvoidingView>
   );
 }
 

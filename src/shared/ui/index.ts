@@ -1,5 +1,6 @@
 export { Button } from './Button';
-export { Card, Divider, ListCard } from './Card';
+export { Card, CardTitle, Divider, ListCard } from './Card';
+export { CardList } from './CardList';
 export { Chip, ChipGroup, type ChipOption } from './Chip';
 export { Companion } from './companion/Companion';
 export type { Expression } from './companion/CompanionFace';
@@ -11,18 +12,27 @@ export { Icon, IconTile, type IconGlyph } from './Icon';
 export { IconButton } from './IconButton';
 export { LabeledBar } from './LabeledBar';
 export { InfoRow, MenuRow, SwitchRow } from './MenuRow';
+export { MonthCalendar } from './MonthCalendar';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
-export { COLUMN_CLASSES, Screen, ScrollBody } from './Screen';
+export {
+  COLUMN_CLASSES,
+  KeyboardAvoidingScreen,
+  Screen,
+  ScrollBody,
+} from './Screen';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Statistic } from './Statistic';
 export { Tag } from './Tag';
 export { Text, type TextColor } from './Text';
+export { TextField } from './TextField';
+export { TextLinkButton } from './TextLinkButton';
 export { FONT_FAMILIES } from './theme/fonts';
 export type { ColorToken } from './theme/palette';
 export { TONES, type Tone } from './theme/tones';
 export { usePalette } from './theme/usePalette';
 export { ToastProvider, useToast } from './Toast';
+export { ToggleButton } from './ToggleButton';
 export { useOpenUrl } from './useOpenUrl';

@@ -47,7 +47,8 @@ export class StudyDatabase {
       initialRoot,
     );
     if (root.getState() === initialRoot) {
-      await root.updateState(() => initialRoot);
+      // Stores the new ids before any record refers to them.
+      await root.updateState(() => ({ ...initialRoot }));
     }
     const dataset = await Dataset.open(
       device.keyValueStore,
