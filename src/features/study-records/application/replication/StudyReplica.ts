@@ -15,10 +15,13 @@ import {
   toRecordBatch,
   type DirtyRecord,
 } from './dirtyRecords';
-import { mergePulledRecords } from './mergePulledRecords';
+import { isAnswerLogNeeded, mergePulledRecords } from './mergePulledRecords';
+import { splitRecordBatch } from './splitRecordBatch';
 
-// A chunk and its dirty marker are two keys of one write.
-const CHUNKS_PER_WRITE = 400;
+// An answer waits for the running transaction, so these keep each one short. They also keep it
+// under MAX_KEYS_PER_CALL: a pulled record changes at most two chunks and their dirty markers.
+const PULLED_RECORDS_PER_WRITE = 200;
+const CHUNKS_PER_WRITE = 50;
 
 export interface DirtyBatch {
   /** In the form that the server accepts. */
@@ -55,15 +58,28 @@ export class StudyReplica {
     );
   }
 
-  /** Stores a pulled page and its checkpoint in one write. */
-  applyPulledPage(
+  /**
+   * Stores a pulled page, a large one in several writes. `checkpoint` is part of the last write,
+   * so the cursor never passes a record that is not stored.
+   */
+  async applyPulledPage(
     records: RecordBatch,
     checkpoint: SyncCheckpoint,
   ): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      await mergePulledRecords(transaction, records, this.clock.getTimeZone());
-      transaction.putCheckpoint(checkpoint);
-    });
+    const parts = splitRecordBatch(records, PULLED_RECORDS_PER_WRITE);
+    for (const [index, part] of parts.entries()) {
+      await this.preloadAnswerLog(part);
+      await this.database.runTransaction(async transaction => {
+        await mergePulledRecords(transaction, part, this.clock.getTimeZone());
+        if (index === parts.length - 1) {
+          transaction.putCheckpoint(checkpoint);
+        }
+      });
+    }
+  }
+
+  async hasDirtyRecords(): Promise<boolean> {
+    return (await this.readDirtyBatch(1)).sources.length > 0;
   }
 
   readDirtyBatch(limit: number): Promise<DirtyBatch> {
@@ -111,12 +127,23 @@ export class StudyReplica {
     });
   }
 
+  /** Caches the log outside a transaction if `records` need it, so that no answer waits for the read. */
+  private async preloadAnswerLog(records: RecordBatch): Promise<void> {
+    const isNeeded = await this.database.runTransaction(transaction =>
+      isAnswerLogNeeded(transaction, records),
+    );
+    if (isNeeded) {
+      await this.database.listRecords('answerRecords');
+    }
+  }
+
   private async setDirtyFlags(
     chunkKeys: readonly string[],
     isDirty: (entry: Entry) => boolean,
   ): Promise<void> {
     for (const keyBatch of splitIntoBatches(chunkKeys, CHUNKS_PER_WRITE)) {
       await this.database.runTransaction(async transaction => {
+        await transaction.store.readValues(keyBatch);
         for (const chunkKey of keyBatch) {
           const chunk = await transaction.readChunk(chunkKey);
           transaction.putChunk(

@@ -1,10 +1,34 @@
 import { groupBy } from '../../../../shared/domain/collections';
 import { isLater, type Timestamp } from '../../../../shared/domain/time';
 import { createQuestionState, replayAnswers } from '../../domain/questionState';
+import type { QuestionState } from '../../domain/records';
 import type { Dataset } from '../storage/Dataset';
 import { listDirtyRecords, toRecordBatch } from './dirtyRecords';
 
-/** Copies the never-uploaded answers, bookmarks and sessions that were made after `deletedAt`. */
+/** The bookmark and the removal from review of `state`, each only if it is after `deletedAt`. */
+function keepEditsAfter(
+  state: QuestionState,
+  deletedAt: Timestamp,
+): QuestionState {
+  const {
+    questionId,
+    bookmarked,
+    bookmarkUpdatedAt,
+    reviewRemovedAt,
+    updatedAt,
+  } = state;
+  return {
+    ...createQuestionState(questionId),
+    ...(isLater(bookmarkUpdatedAt, deletedAt) && {
+      bookmarked,
+      bookmarkUpdatedAt,
+    }),
+    ...(isLater(reviewRemovedAt, deletedAt) && { reviewRemovedAt }),
+    updatedAt,
+  };
+}
+
+/** Copies the never-uploaded answers, bookmarks, swipes and sessions that were made after `deletedAt`. */
 export async function copyRecordsAfterDeletion(
   source: Dataset,
   target: Dataset,
@@ -17,9 +41,9 @@ export async function copyRecordsAfterDeletion(
   const sessions = unsent.sessions.filter(session =>
     isLater(session.startedAt, deletedAt),
   );
-  const bookmarks = unsent.questionStates.filter(state =>
-    isLater(state.bookmarkUpdatedAt, deletedAt),
-  );
+  const states = unsent.questionStates
+    .map(state => keepEditsAfter(state, deletedAt))
+    .filter(state => state.bookmarkUpdatedAt ?? state.reviewRemovedAt);
 
   // One transaction per session stays under the store's limit of keys per write.
   for (const [sessionId, sessionAnswers] of groupBy(
@@ -40,18 +64,8 @@ export async function copyRecordsAfterDeletion(
   }
 
   await target.runTransaction(async transaction => {
-    for (const {
-      questionId,
-      bookmarked,
-      bookmarkUpdatedAt,
-      updatedAt,
-    } of bookmarks) {
-      await transaction.putQuestionState({
-        ...createQuestionState(questionId),
-        bookmarked,
-        bookmarkUpdatedAt,
-        updatedAt,
-      });
+    for (const state of states) {
+      await transaction.putQuestionState(state);
     }
     for (const [questionId, questionAnswers] of groupBy(
       answers,

@@ -1,136 +1,74 @@
 import { groupBy } from '../../../../shared/domain/collections';
-import { isLater } from '../../../../shared/domain/time';
-import { isLocalSessionNewer, mergeQuestionState } from '../../domain/merge';
-import { appendAnswers, replayAnswers } from '../../domain/questionState';
-import type {
-  AnswerRecord,
-  DailyMission,
-  LocalQuestionState,
-  QuestionState,
-  RecordBatch,
-  Session,
-} from '../../domain/records';
-import { getAnswerChunkKey, getSessionChunkKey } from '../storage/layout';
-import { readRecords } from '../storage/snapshot';
+import { isLocalMissionAhead, isLocalSessionNewer } from '../../domain/merge';
+import type { AnswerRecord, RecordBatch } from '../../domain/records';
+import {
+  getAnswerChunkKey,
+  getMissionChunkKey,
+  getSessionChunkKey,
+} from '../storage/layout';
 import type { StudyTransaction } from '../storage/StudyTransaction';
+import { listStateChanges, mergeQuestionStates } from './mergeQuestionStates';
 
-async function addAnswers(
-  transaction: StudyTransaction,
-  answers: AnswerRecord[],
-): Promise<AnswerRecord[]> {
-  const newAnswers: AnswerRecord[] = [];
-  for (const [sessionId, sessionAnswers] of groupBy(
-    answers,
-    answer => answer.sessionId,
-  )) {
-    newAnswers.push(
-      ...(await transaction.addSessionAnswers(
-        sessionId,
-        sessionAnswers,
-        'clear',
-      )),
-    );
-  }
-  return newAnswers;
+function groupBySession(answers: readonly AnswerRecord[]) {
+  return groupBy(answers, answer => answer.sessionId);
 }
 
-async function mergeStates(
-  transaction: StudyTransaction,
-  remoteStates: QuestionState[],
-  newAnswers: AnswerRecord[],
+/** One batched read fills the cache for the per-record reads that follow. */
+async function preloadChunks(
+  { store }: StudyTransaction,
+  batch: RecordBatch,
 ): Promise<void> {
-  const remoteStatesById = new Map(
-    remoteStates.map(state => [state.questionId, state]),
+  await store.readValues([
+    ...new Set(
+      batch.answerRecords.map(answer => getAnswerChunkKey(answer.sessionId, 0)),
+    ),
+    ...batch.sessions.map(session => getSessionChunkKey(session.id)),
+    ...batch.dailyMissions.map(mission => getMissionChunkKey(mission.date)),
+  ]);
+}
+
+/** True if merging `batch` reads the whole answer log. Changes nothing. */
+export async function isAnswerLogNeeded(
+  transaction: StudyTransaction,
+  batch: RecordBatch,
+): Promise<boolean> {
+  await preloadChunks(transaction, batch);
+  const storedIds = new Set<string>();
+  for (const sessionId of groupBySession(batch.answerRecords).keys()) {
+    const answers = await transaction.listSessionAnswers(sessionId);
+    answers.forEach(answer => storedIds.add(answer.id));
+  }
+  const newAnswers = batch.answerRecords.filter(({ id }) => !storedIds.has(id));
+  return listStateChanges(transaction, batch.questionStates, newAnswers).some(
+    change => change.shouldReplay,
   );
-  const newAnswersById = groupBy(newAnswers, answer => answer.questionId);
-  const statesToReplay: LocalQuestionState[] = [];
-
-  for (const questionId of new Set([
-    ...remoteStatesById.keys(),
-    ...newAnswersById.keys(),
-  ])) {
-    const local = transaction.getQuestionState(questionId);
-    const merged = mergeQuestionState(
-      local,
-      remoteStatesById.get(questionId) ?? local,
-    );
-    const answers = newAnswersById.get(questionId) ?? [];
-    const isAppendOnly =
-      merged.reviewRemovedAt === local.reviewRemovedAt &&
-      answers.every(answer => isLater(answer.answeredAt, local.lastAnsweredAt));
-    if (isAppendOnly) {
-      await transaction.putQuestionState(
-        appendAnswers(merged, answers),
-        'keep',
-      );
-    } else {
-      statesToReplay.push(merged);
-    }
-  }
-
-  // Only an event that arrives out of order needs the whole answer log.
-  if (statesToReplay.length > 0) {
-    const { store } = transaction;
-    const storedAnswers = await readRecords<AnswerRecord>(
-      store,
-      await store.listKeys('answerRecords/'),
-    );
-    const answersById = groupBy(
-      storedAnswers.concat(newAnswers),
-      answer => answer.questionId,
-    );
-    for (const state of statesToReplay) {
-      await transaction.putQuestionState(
-        replayAnswers(state, answersById.get(state.questionId) ?? []),
-        'keep',
-      );
-    }
-  }
 }
 
-async function mergeSession(
-  transaction: StudyTransaction,
-  remote: Session,
-): Promise<void> {
-  const local = await transaction.findSession(remote.id);
-  if (!local || !isLocalSessionNewer(local, remote)) {
-    await transaction.putSession(remote, 'clear');
-  }
-}
-
-async function mergeMission(
-  transaction: StudyTransaction,
-  remote: DailyMission,
-): Promise<void> {
-  const local = await transaction.findMission(remote.date);
-  const isLocalAhead =
-    local?.questionIds.join() === remote.questionIds.join() &&
-    local.completedCount > remote.completedCount;
-  if (!isLocalAhead) {
-    await transaction.putMission(remote, 'clear');
-  }
-}
-
+/** Idempotent: merging a batch again changes no record. */
 export async function mergePulledRecords(
   transaction: StudyTransaction,
   batch: RecordBatch,
   timeZone: string,
 ): Promise<void> {
-  // One batched read fills the cache for the per-record reads below.
-  await transaction.store.readValues([
-    ...new Set(
-      batch.answerRecords.map(answer => getAnswerChunkKey(answer.sessionId, 0)),
-    ),
-    ...batch.sessions.map(session => getSessionChunkKey(session.id)),
-  ]);
-
-  const newAnswers = await addAnswers(transaction, batch.answerRecords);
-  await mergeStates(transaction, batch.questionStates, newAnswers);
-  for (const session of batch.sessions) {
-    await mergeSession(transaction, session);
+  const newAnswers: AnswerRecord[] = [];
+  for (const [sessionId, answers] of groupBySession(batch.answerRecords)) {
+    newAnswers.push(
+      ...(await transaction.addSessionAnswers(sessionId, answers, 'clear')),
+    );
   }
-  for (const mission of batch.dailyMissions) {
-    await mergeMission(transaction, mission);
+  await mergeQuestionStates(transaction, batch.questionStates, newAnswers);
+
+  for (const remote of batch.sessions) {
+    const local = await transaction.findSession(remote.id);
+    if (!local || !isLocalSessionNewer(local, remote)) {
+      await transaction.putSession(remote, 'clear');
+    }
+  }
+  for (const remote of batch.dailyMissions) {
+    const local = await transaction.findMission(remote.date);
+    if (!local || !isLocalMissionAhead(local, remote)) {
+      await transaction.putMission(remote, 'clear');
+    }
   }
   await transaction.advanceCurrentMission(timeZone);
 }

@@ -1,0 +1,110 @@
+import type { Clock } from '../../../shared/application/ports';
+import {
+  isLater,
+  toTimestamp,
+  type Timestamp,
+} from '../../../shared/domain/time';
+import type { StudyReplica, SyncCheckpoint } from '../../study-records';
+import { hasErrorCode } from '../domain/SyncError';
+import type { PulledPage, SyncApi } from './ports';
+
+const MAX_BATCH_SIZE = 500;
+
+interface Checkpoint extends SyncCheckpoint {
+  /** The `deletedAt` of the page that `cursor` came with. */
+  deletedAt?: Timestamp;
+}
+
+function hasUnappliedDeletion(page: PulledPage, local: Checkpoint): boolean {
+  if (local.generation === undefined) {
+    return false;
+  }
+  // A recreated or restored server reuses generation numbers, so the time is compared too.
+  return (
+    page.generation > local.generation ||
+    (local.cursor !== undefined && isLater(page.deletedAt, local.deletedAt))
+  );
+}
+
+/** One sync: pull, then push. It can be interrupted at any point and run again. */
+export class SyncRecordsUseCase {
+  constructor(
+    private readonly api: SyncApi,
+    private readonly replica: StudyReplica,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Resolves to the completion time. */
+  async execute(): Promise<Timestamp> {
+    try {
+      await this.pushRecords(await this.pullRecords());
+    } catch (error) {
+      if (!hasErrorCode(error, 'generationMismatch')) {
+        throw error;
+      }
+      // Another device deleted the study data between the pull and the push.
+      await this.pushRecords(await this.pullRecords());
+    }
+    const lastSyncAt = toTimestamp(this.clock.getTime());
+    await this.replica.writeCheckpoint({
+      ...(await this.replica.readCheckpoint()),
+      lastSyncAt,
+    });
+    return lastSyncAt;
+  }
+
+  /** Resolves to the server's generation. */
+  private async pullRecords(): Promise<number> {
+    let page: PulledPage;
+    do {
+      page = await this.pullNextPage();
+    } while (page.hasMore);
+    return page.generation;
+  }
+
+  private async pullNextPage(): Promise<PulledPage> {
+    const local: Checkpoint = await this.replica.readCheckpoint();
+    const { page, isCursorExpired } = await this.fetchPage(local.cursor);
+    const { cursor, generation, deletedAt } = page;
+    const { lastSyncAt } = local;
+
+    // Both steps precede the write of the new cursor, so an interrupted one is repeated.
+    if (hasUnappliedDeletion(page, local)) {
+      await this.replica.eraseRecords({ generation, lastSyncAt }, deletedAt);
+    } else if (isCursorExpired) {
+      await this.replica.markAllDirty();
+    }
+    const next: Checkpoint = { cursor, generation, deletedAt, lastSyncAt };
+    await this.replica.applyPulledPage(page, next);
+    return page;
+  }
+
+  private async fetchPage(cursor: string | undefined) {
+    try {
+      return { page: await this.api.pullPage(cursor), isCursorExpired: false };
+    } catch (error) {
+      if (!hasErrorCode(error, 'cursorExpired')) {
+        throw error;
+      }
+      return { page: await this.api.pullPage(), isCursorExpired: true };
+    }
+  }
+
+  private async pushRecords(generation: number): Promise<void> {
+    let batchSize = MAX_BATCH_SIZE;
+    let batch = await this.replica.readDirtyBatch(batchSize);
+    while (batch.sources.length > 0) {
+      try {
+        await this.api.pushRecords(generation, batch.records);
+        // This covers rejected records too: they stay stored and are not sent again.
+        await this.replica.acknowledgeBatch(batch);
+      } catch (error) {
+        batchSize = Math.floor(batch.sources.length / 2);
+        if (!hasErrorCode(error, 'payloadTooLarge') || batchSize === 0) {
+          throw error;
+        }
+      }
+      batch = await this.replica.readDirtyBatch(batchSize);
+    }
+  }
+}
