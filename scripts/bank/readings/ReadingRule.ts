@@ -75,10 +75,15 @@ export function isRuleMatch(
   boundaries: ReadonlySet<number>,
 ): boolean {
   const end = start + rule.body.length;
+  // The analyser takes the end of a noun that it lacks for an inflected word: 転圧し as 転 and 圧し.
+  const isFalseInflection =
+    rule.body.length > 1 &&
+    boundaries.has(end - 1) &&
+    /[ぁ-ゖ]/.test(text.charAt(end));
   return (
     text.startsWith(rule.body, start) &&
     (rule.hasKanaBefore || boundaries.has(start)) &&
-    (rule.hasKanaAfter || boundaries.has(end)) &&
+    (rule.hasKanaAfter || boundaries.has(end) || isFalseInflection) &&
     rule.beforePattern.test(text.slice(0, start)) &&
     rule.afterPattern.test(text.slice(end))
   );

@@ -50,13 +50,16 @@ function selectWords(candidates: readonly RubyWord[][]): RubyWord[] {
   return selected.sort((left, right) => left.offset - right.offset);
 }
 
-/** Splits `whole` where one of `parts` agrees with the start or the end of its reading. */
+/** Splits a long `whole` into the `parts` that agree with the start or the end of its reading. */
 function splitLongWord(
   whole: RubyWord,
   parts: readonly RubyWord[],
 ): RubyWord[] {
   const { offset, word, reading } = whole;
-  if (word.length <= PREFERRED_WORD_LENGTH) {
+  const isKnownWord = parts.some(
+    part => part.offset === offset && part.word === word,
+  );
+  if (isKnownWord && word.length <= PREFERRED_WORD_LENGTH) {
     return [whole];
   }
   const splitAt = (wordIndex: number, readingIndex: number) =>
