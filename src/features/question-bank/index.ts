@@ -2,6 +2,7 @@ export { QuestionBank, type BankSource } from './application/QuestionBank';
 export { ChoiceList, getRevealedStatus } from './components/ChoiceList';
 export { ChoiceNumber } from './components/ChoiceNumber';
 export { FIELD_COLORS } from './components/fieldColors';
+export { FieldScoreList, type FieldScore } from './components/FieldScoreList';
 export { QuestionRow } from './components/QuestionRow';
 export { QuestionStem } from './components/QuestionStem';
 export { ResultMark } from './components/ResultMark';
@@ -10,11 +11,13 @@ export {
   formatContentCredit,
   formatEraYear,
   formatExamName,
+  formatSectionRule,
   getPassMark,
+  listPaperSections,
   PASS_PERCENT,
   SITTING_LABELS,
   type Exam,
-  type ExamSection,
+  type PaperSection,
 } from './domain/Exam';
 export { stripMarkup } from './domain/markup/parseMarkup';
 export type { TextLink } from './domain/markup/Span';

@@ -5,8 +5,13 @@ export type {
 } from './application/replication/StudyReplica';
 export type { SessionPlan } from './application/StartSessionUseCase';
 export type { SyncCheckpoint } from './application/storage/layout';
+export type { StudySnapshot } from './application/storage/snapshot';
 export { StudyRecords, type SessionDetail } from './application/StudyRecords';
+export { ProgressOverview } from './components/ProgressOverview';
+export { ResumeCard } from './components/ResumeCard';
+export { SessionLengthSection } from './components/SessionLengthSection';
 export { SessionLoader } from './components/SessionLoader';
+export { StartSessionFooter } from './components/StartSessionFooter';
 export { listRemainingQuestionIds } from './domain/missionProgress';
 export { REVIEW_STREAK_TARGET } from './domain/questionState';
 export type {
@@ -19,10 +24,13 @@ export type {
   SessionResponse,
   StudyMode,
 } from './domain/records';
+export { getReviewLists, type ReviewLists } from './domain/reviewLists';
 export { formatSessionTitle, type SessionChanges } from './domain/session';
 export {
+  getAnswerStatus,
   getProgress,
   listFieldProgress,
+  listTopicProgress,
   MIN_RANKED_ATTEMPTS,
   rankWeakFields,
   type FieldProgress,

@@ -56,3 +56,10 @@ export function compareStrings(left: string, right: string): number {
   }
   return left < right ? -1 : 1;
 }
+
+/** A copy without `item` if it is present, and with `item` appended otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}

@@ -1,6 +1,10 @@
 export { Button } from './Button';
 export { Card, CardTitle, Divider, ListCard } from './Card';
 export { CardList } from './CardList';
+export { Chart, ChartLabel } from './chart/Chart';
+export { GridLine } from './chart/GridLine';
+export { ScoreGauge } from './chart/ScoreGauge';
+export { ThresholdAxis, ThresholdBar } from './chart/ThresholdBar';
 export { Chip, ChipGroup, type ChipOption } from './Chip';
 export { Companion } from './companion/Companion';
 export type { Expression } from './companion/CompanionFace';
@@ -22,6 +26,7 @@ export {
   Screen,
   ScrollBody,
 } from './Screen';
+export { RadioMark } from './RadioMark';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Statistic } from './Statistic';

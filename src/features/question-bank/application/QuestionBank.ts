@@ -1,4 +1,4 @@
-import { compareStrings } from '../../../shared/domain/collections';
+import { compareStrings, groupBy } from '../../../shared/domain/collections';
 import { formatQuestionName, type Exam, type ExamFile } from '../domain/Exam';
 import { addFurigana } from '../domain/furigana';
 import type { Question, QuestionSummary } from '../domain/Question';
@@ -16,6 +16,8 @@ export interface BankSource {
 export class QuestionBank {
   /** Newest sitting first. */
   readonly exams: readonly Exam[];
+  /** Newest year first, each with its sittings in calendar order. */
+  readonly years: readonly { eraYear: number; exams: Exam[] }[];
   /** In the order of `exams`, then paper order. */
   readonly questions: readonly QuestionSummary[];
   private readonly questionsById: Map<string, QuestionSummary>;
@@ -24,6 +26,10 @@ export class QuestionBank {
     this.exams = [...source.catalog].sort(
       (left, right) =>
         right.eraYear - left.eraYear || compareStrings(right.id, left.id),
+    );
+    this.years = Array.from(
+      groupBy(this.exams, exam => exam.eraYear),
+      ([eraYear, exams]) => ({ eraYear, exams: exams.reverse() }),
     );
     this.questions = this.exams.flatMap(exam => exam.questions);
     this.questionsById = new Map(

@@ -1,5 +1,5 @@
 import type { Question, QuestionSummary } from './Question';
-import type { SectionId } from './taxonomy';
+import type { Field, SectionId } from './taxonomy';
 
 export interface ExamSection {
   id: SectionId;
@@ -24,12 +24,35 @@ export interface ExamFile extends Exam {
   questions: Question[];
 }
 
+/** A section with its questions, which share one field. */
+export interface PaperSection extends ExamSection {
+  field: Field;
+  isOptional: boolean;
+  questions: QuestionSummary[];
+}
+
 export const PASS_PERCENT = 60;
 
 export const SITTING_LABELS = { first: '前期', second: '後期' };
 
 export function getPassMark(exam: Exam): number {
   return Math.ceil((exam.requiredAnswerCount * PASS_PERCENT) / 100);
+}
+
+export function listPaperSections(exam: Exam): PaperSection[] {
+  return exam.sections.map(section => {
+    const questions = exam.questions.filter(
+      question => question.sectionGroup === section.id,
+    );
+    const [{ field, isOptional }] = questions;
+    return { ...section, field, isOptional, questions };
+  });
+}
+
+export function formatSectionRule(section: PaperSection): string {
+  return section.isOptional
+    ? `${section.questions.length}問から${section.requiredAnswerCount}問を選択`
+    : `${section.questions.length}問すべて必須`;
 }
 
 export function formatEraYear(eraYear: number): string {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../shared/navigation';
 import { queryKeys } from '../../../shared/queryKeys';
 import {
@@ -23,21 +23,21 @@ export function SessionLoader({ sessionId, children }: SessionLoaderProps) {
   const navigation = useAppNavigation();
   const studyRecords = useStudyRecords();
   const datasetId = useStudyValue(snapshot => snapshot.datasetId);
-  const query = useQuery({
-    queryKey: queryKeys.studyRecords(datasetId, 'session', sessionId),
+  // Keeps this read apart from another screen's, which predates the answers given since.
+  const mountId = useId();
+  const { data, status, refetch } = useQuery({
+    queryKey: queryKeys.studyRecords(datasetId, 'session', sessionId, mountId),
     queryFn: () => studyRecords.findSessionDetail(sessionId),
   });
 
-  // Data that another screen fetched predates the answers given since.
-  const status = query.isFetchedAfterMount ? query.status : 'pending';
-  if (status === 'success' && query.data) {
-    return children(query.data);
+  if (data) {
+    return children(data);
   }
   return (
     <Screen header={<StackHeader title="" />}>
       <ScrollBody>
         {status === 'pending' && <LoadingState />}
-        {status === 'error' && <ReadErrorState onRetry={query.refetch} />}
+        {status === 'error' && <ReadErrorState onRetry={refetch} />}
         {status === 'success' && (
           <EmptyState
             expression="worried"

@@ -1,7 +1,13 @@
 import { groupBy } from '../../../shared/domain/collections';
 import { getPercent } from '../../../shared/domain/formatting';
-import { FIELDS, type Field, type QuestionSummary } from '../../question-bank';
-import type { QuestionStates } from './records';
+import {
+  FIELDS,
+  TOPICS,
+  type Field,
+  type QuestionSummary,
+  type Topic,
+} from '../../question-bank';
+import type { QuestionState, QuestionStates } from './records';
 
 /** A field with fewer attempts is shown as having too little data, and is not ranked. */
 export const MIN_RANKED_ATTEMPTS = 5;
@@ -19,6 +25,20 @@ export interface Progress {
 
 export interface FieldProgress extends Progress {
   field: Field;
+}
+
+export interface TopicProgress extends Progress {
+  topic: Topic;
+}
+
+/** The result of the question's latest answer. */
+export function getAnswerStatus(
+  state: QuestionState | undefined,
+): 'unanswered' | 'correct' | 'wrong' {
+  if (!state || state.attempts === 0) {
+    return 'unanswered';
+  }
+  return state.lastCorrect ? 'correct' : 'wrong';
 }
 
 export function getProgress(
@@ -56,6 +76,20 @@ export function listFieldProgress(
   }));
 }
 
+/** Only the topics that occur in `questions`. */
+export function listTopicProgress(
+  questions: readonly QuestionSummary[],
+  states: QuestionStates,
+): TopicProgress[] {
+  const questionsByTopic = groupBy(questions, question => question.topic);
+  return TOPICS.flatMap(topic => {
+    const topicQuestions = questionsByTopic.get(topic);
+    return topicQuestions
+      ? { topic, ...getProgress(topicQuestions, states) }
+      : [];
+  });
+}
+
 function getWeaknessScore({
   correctCount,
   answeredCount,
@@ -64,11 +98,12 @@ function getWeaknessScore({
   return (1 - correctCount / answeredCount) * Math.log(1 + attempts);
 }
 
-/** The fields with enough attempts, weakest first. */
+/** The fields with enough attempts and at least one wrong answer, weakest first. */
 export function rankWeakFields(
   fields: readonly FieldProgress[],
 ): FieldProgress[] {
   return fields
     .filter(field => field.attempts >= MIN_RANKED_ATTEMPTS)
+    .filter(field => getWeaknessScore(field) > 0)
     .sort((left, right) => getWeaknessScore(right) - getWeaknessScore(left));
 }

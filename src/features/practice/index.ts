@@ -1,0 +1,2 @@
+export { PracticeScreen } from './screens/PracticeScreen';
+export { SessionSetupScreen } from './screens/SessionSetupScreen';
