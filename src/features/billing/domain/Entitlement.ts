@@ -11,6 +11,12 @@ export interface Entitlement {
 
 export const NO_ENTITLEMENT: Entitlement = { pro: false, kind: 'none' };
 
+export const PLAN_LABELS = {
+  lifetime: '買い切りプラン',
+  monthly: '月額プラン',
+  none: '無料プラン',
+};
+
 export function isEntitlementActive(
   { pro, expiresAt }: Entitlement,
   time: number,

@@ -2,11 +2,15 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addLocalDays, toLocalDate } from '../../../shared/domain/time';
 
 const SCHEDULED_DAY_COUNT = 14;
+const MINUTES_PER_DAY = 24 * 60;
 
-export interface ReminderSettings {
-  isEnabled: boolean;
+export interface ReminderTime {
   hour: number;
   minute: number;
+}
+
+export interface ReminderSettings extends ReminderTime {
+  isEnabled: boolean;
 }
 
 export interface Reminder {
@@ -17,7 +21,17 @@ export interface Reminder {
   body: string;
 }
 
-export function formatReminderTime({ hour, minute }: ReminderSettings): string {
+/** Wraps around midnight. */
+export function addMinutes(
+  { hour, minute }: ReminderTime,
+  minuteCount: number,
+): ReminderTime {
+  const minuteOfDay =
+    (hour * 60 + minute + minuteCount + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return { hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };
+}
+
+export function formatReminderTime({ hour, minute }: ReminderTime): string {
   return [hour, minute].map(value => String(value).padStart(2, '0')).join(':');
 }
 

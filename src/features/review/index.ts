@@ -1,0 +1,2 @@
+export { ReviewListScreen } from './screens/ReviewListScreen';
+export { ReviewStartScreen } from './screens/ReviewStartScreen';
