@@ -1,0 +1,2 @@
+export { AnalysisScreen } from './screens/AnalysisScreen';
+export { FieldAnalysisScreen } from './screens/FieldAnalysisScreen';
