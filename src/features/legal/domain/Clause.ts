@@ -1,0 +1,4 @@
+export interface Clause {
+  heading: string;
+  body: string;
+}
