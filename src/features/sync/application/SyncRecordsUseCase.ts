@@ -68,11 +68,14 @@ export class SyncRecordsUseCase {
     const { cursor, generation, deletedAt } = page;
     const { lastSyncAt } = local;
 
-    // Both steps precede the write of the new cursor, so an interrupted one is repeated.
+    // These steps precede the write of the new cursor, so an interrupted one is repeated.
     if (hasUnappliedDeletion(page, local)) {
       await this.replica.eraseRecords({ generation, lastSyncAt }, deletedAt);
     } else if (isCursorExpired) {
       await this.replica.markAllDirty();
+    } else if (local.generation === undefined) {
+      // Without a generation, a partly stored first page would survive a later deletion.
+      await this.replica.writeCheckpoint({ generation });
     }
     const next: Checkpoint = { cursor, generation, deletedAt, lastSyncAt };
     await this.replica.applyPulledPage(page, next);

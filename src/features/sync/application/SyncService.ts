@@ -4,7 +4,7 @@ import type {
   Unsubscribe,
 } from '../../../shared/application/ports';
 import { SerialQueue } from '../../../shared/application/SerialQueue';
-import { Store } from '../../../shared/application/Store';
+import { combineSubscriptions, Store } from '../../../shared/application/Store';
 import { getSyncFailure, SyncError } from '../domain/SyncError';
 import type { SyncState } from '../domain/syncStatus';
 import type { SyncApi, SyncDependencies } from './ports';
@@ -12,10 +12,6 @@ import { subscribeToLocalWrites } from './subscribeToLocalWrites';
 import { subscribeToRemoteChanges } from './subscribeToRemoteChanges';
 import { subscribeToRetries } from './subscribeToRetries';
 import { SyncRecordsUseCase } from './SyncRecordsUseCase';
-
-function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
-}
 
 /** Decides when to sync. Syncs, deletions and account switches run one at a time. */
 export class SyncService {
@@ -54,7 +50,7 @@ export class SyncService {
       this.requestSync();
     };
     restartTriggers();
-    return combineSubscriptions(
+    return combineSubscriptions([
       // Entering the background syncs too, so that the last answer is not left behind.
       device.foreground.subscribe(restartTriggers),
       device.connectivity.subscribe(() => {
@@ -70,7 +66,7 @@ export class SyncService {
         stopTriggers?.();
         this.abortSyncs();
       },
-    );
+    ]);
   }
 
   /** Resolves after a sync that starts after this call. Waiting callers share one sync. */
@@ -117,11 +113,11 @@ export class SyncService {
     ) {
       return undefined;
     }
-    return combineSubscriptions(
+    return combineSubscriptions([
       subscribeToLocalWrites(studyRecords, requestSync),
       subscribeToRemoteChanges(dependencies, account.key, requestSync),
       subscribeToRetries(this.stateStore, device.getRandom, requestSync),
-    );
+    ]);
   }
 
   private abortSyncs(): void {
