@@ -26,7 +26,7 @@ export class SyncClient {
   constructor(
     readonly device: TestDevice,
     readonly authAdapters: TestAuthAdapters,
-    private readonly apiUrl: string,
+    readonly apiUrl: string,
   ) {}
 
   /** Opens the services from storage, as a new process does. Automatic sync is off. */
