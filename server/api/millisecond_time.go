@@ -18,7 +18,7 @@ func (t MillisecondTime) MarshalText() ([]byte, error) {
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (t *MillisecondTime) UnmarshalText(text []byte) error {
-	parsed, err := time.Parse(time.RFC3339, string(text))
+	parsed, err := time.Parse(timestampLayout, string(text))
 	if err != nil {
 		return fmt.Errorf("timestamp %q is not a valid time", text)
 	}

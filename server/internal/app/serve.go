@@ -85,15 +85,7 @@ func Serve(ctx context.Context, settings config.Serve, logger *slog.Logger) (err
 	if err != nil {
 		return fmt.Errorf("HTTP_ADDRESS: %w", err)
 	}
-	server := &http.Server{
-		Handler:           instance,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelError),
-	}
+	server := newHTTPServer(instance, logger)
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 	logger.Info("listening", "listen_address", listener.Addr().String())
@@ -107,4 +99,16 @@ func Serve(ctx context.Context, settings config.Serve, logger *slog.Logger) (err
 	shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	return errors.Join(server.Shutdown(shutdownContext), server.Close())
+}
+
+func newHTTPServer(handler http.Handler, logger *slog.Logger) *http.Server {
+	return &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelError),
+	}
 }

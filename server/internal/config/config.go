@@ -4,8 +4,10 @@ package config
 import (
 	"errors"
 	"fmt"
+	"math"
 	"net/mail"
 	"net/url"
+	"reflect"
 	"slices"
 	"time"
 
@@ -87,7 +89,7 @@ type Settings interface{ validate() error }
 func Load[Config Settings](environment []string) (Config, error) {
 	loaded, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
 	if err != nil {
-		return loaded, err
+		return loaded, describeLoadError(err, reflect.TypeFor[Config]())
 	}
 	return loaded, loaded.validate()
 }
@@ -115,6 +117,7 @@ func (w Worker) validate() error {
 	return errors.Join(
 		w.Database.validate(),
 		checkCondition(w.OutboxPollInterval > 0, "OUTBOX_POLL_INTERVAL must be positive"),
+		checkCondition(w.Mail.Port > 0 && w.Mail.Port <= math.MaxUint16, "SMTP_PORT must be a TCP port, got %d", w.Mail.Port),
 		checkCondition(slices.Contains(tlsModes, w.Mail.TLSMode), "SMTP_TLS must be one of %v", tlsModes),
 		checkMailAddress("SMTP_FROM", w.Mail.From),
 		checkMailAddress("CONTACT_RECIPIENT", w.Mail.Recipient),
@@ -126,7 +129,12 @@ func (s S3) validate() error {
 	if s.Bucket == "" {
 		return nil
 	}
+	var endpointErr error
+	if s.Endpoint != "" {
+		endpointErr = checkHTTPURL("S3_ENDPOINT", s.Endpoint)
+	}
 	return errors.Join(
+		endpointErr,
 		checkCondition(s.AccessKeyID != "" && s.SecretAccessKey != "",
 			"S3_BUCKET needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY"),
 		checkCondition(s.PublishInterval >= time.Second, "S3_PUBLISH_INTERVAL must be at least 1s"),

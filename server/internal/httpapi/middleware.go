@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"crypto/rand"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -12,6 +13,7 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 
+	"dobotore/server/internal/auth"
 	"dobotore/server/internal/study"
 )
 
@@ -77,8 +79,10 @@ func newCORSMiddleware(allowedOrigins []string) (gin.HandlerFunc, error) {
 
 func (s *Server) requireUser(c *gin.Context) {
 	identity, err := s.TokenVerifier.VerifyToken(c.Request.Context(), getBearerToken(c))
-	if err != nil {
+	if errors.Is(err, auth.ErrInvalidToken) {
 		c.Header("WWW-Authenticate", "Bearer")
+	}
+	if err != nil {
 		abortWithError(c, err)
 		return
 	}

@@ -67,6 +67,7 @@ func (s *Server) ListRates(c *gin.Context) {
 	entityTag := fmt.Sprintf(`"%.16x"`, sha256.Sum256(document))
 	c.Header("ETag", "W/"+entityTag) // weak, because the gzip and plain encodings share it
 	c.Header("Cache-Control", api.RateListCacheControl)
+	c.Header("Vary", "Accept-Encoding, Origin") // the CORS middleware replaces the compressor's value
 	if strings.Contains(c.GetHeader("If-None-Match"), entityTag) {
 		c.Status(http.StatusNotModified)
 		return

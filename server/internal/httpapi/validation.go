@@ -86,7 +86,7 @@ func decodeJSON[Value any](schema *openapi3.Schema, data []byte) (value Value, e
 func describeJSONError(err error) error {
 	schemaError, isSchemaError := errors.AsType[*openapi3.SchemaError](err)
 	if !isSchemaError {
-		return fmt.Errorf("malformed JSON: %.200s", err)
+		return fmt.Errorf("malformed JSON: %.200s", err.Error())
 	}
 	if path := schemaError.JSONPointer(); len(path) > 0 {
 		return fmt.Errorf("%.200s: %.200s", strings.Join(path, "."), schemaError.Reason)

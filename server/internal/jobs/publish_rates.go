@@ -25,6 +25,9 @@ func (w *worker) enqueueRatePublication(ctx context.Context) error {
 }
 
 func (w *worker) publishRates(ctx context.Context, _ *asynq.Task) error {
+	if w.RatePublisher == nil {
+		return nil // the task is from before S3_BUCKET was unset, and would be retried forever
+	}
 	rates, err := w.RateLister.ListRates(ctx)
 	if err != nil {
 		return err

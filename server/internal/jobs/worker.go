@@ -52,9 +52,7 @@ func RunWorker(ctx context.Context, settings config.Worker, dependencies Depende
 	w := &worker{Dependencies: dependencies, settings: settings, client: asynq.NewClientFromRedisClient(redisClient)}
 	handlers := asynq.NewServeMux()
 	handlers.HandleFunc(mailContactTaskType, w.mailContactMessage)
-	if w.RatePublisher != nil {
-		handlers.HandleFunc(publishRatesTaskType, w.publishRates)
-	}
+	handlers.HandleFunc(publishRatesTaskType, w.publishRates)
 	server := asynq.NewServerFromRedisClient(redisClient, w.buildServerConfig())
 	if err := server.Start(handlers); err != nil {
 		return fmt.Errorf("start task server: %w", err)

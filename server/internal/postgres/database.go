@@ -79,8 +79,8 @@ func (d *Database) runOperation(ctx context.Context, name string, operation func
 		return nil
 	}
 	// The message of a data exception quotes the offending value.
-	var postgresError *pgconn.PgError
-	if errors.As(err, &postgresError) && strings.HasPrefix(postgresError.Code, dataExceptionClass) {
+	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	if isPostgresError && strings.HasPrefix(postgresError.Code, dataExceptionClass) {
 		return fmt.Errorf("%s: SQLSTATE %s", name, postgresError.Code)
 	}
 	return fmt.Errorf("%s: %w", name, err)

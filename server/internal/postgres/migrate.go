@@ -44,8 +44,8 @@ func (d *Database) CheckSchema(ctx context.Context) error {
 	return d.runOperation(ctx, "check schema", func(db *gorm.DB) error {
 		var version int64
 		err := db.Raw("SELECT max(version_id) FROM " + goose.DefaultTablename).Scan(&version).Error
-		var postgresError *pgconn.PgError
-		isUnmigrated := errors.As(err, &postgresError) && postgresError.Code == undefinedTableCode
+		postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+		isUnmigrated := isPostgresError && postgresError.Code == undefinedTableCode
 		if isUnmigrated || (err == nil && version < requiredVersion) {
 			return fmt.Errorf("version is %d, expected %d: run `server migrate`", version, requiredVersion)
 		}
