@@ -12,8 +12,9 @@ check-generated:
 lint:
 	go tool -modfile=tools/go.mod golangci-lint run ./...
 
+# -parallel keeps the tests within PostgreSQL's default of 100 connections on any number of cores.
 test:
-	go test -race -count=1 -timeout=5m ./...
+	go test -race -count=1 -parallel=4 ./...
 
 bench:
 	go run ./dev/bench $(BENCH_FLAGS)

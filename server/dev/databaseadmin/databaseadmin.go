@@ -25,9 +25,16 @@ const (
 	uniqueViolationCode   = "23505"
 )
 
+func getServerURL() string { return cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL) }
+
+// PingServer fails unless the server in DATABASE_URL accepts connections.
+func PingServer(ctx context.Context) error {
+	return runMaintenance(ctx, getServerURL(), func(connection *pgx.Conn, _ string) error { return connection.Ping(ctx) })
+}
+
 // NewTemporaryURL returns the URL of a database with a random name on the server in DATABASE_URL.
 func NewTemporaryURL(namePrefix string) (string, error) {
-	parsed, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
+	parsed, err := url.Parse(getServerURL())
 	if err != nil || parsed.Scheme == "" {
 		return "", errors.New("DATABASE_URL must be a postgres:// URL")
 	}
@@ -68,7 +75,8 @@ func SetAvailability(ctx context.Context, databaseURL string, isAvailable bool) 
 		if _, err := connection.Exec(ctx, statement); err != nil || isAvailable {
 			return err
 		}
-		_, err := connection.Exec(ctx, "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1", name)
+		_, err := connection.Exec(ctx,
+			"SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
 		return err
 	})
 }
