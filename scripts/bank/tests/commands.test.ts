@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import {
   createContentDirectory,
@@ -6,24 +5,7 @@ import {
   readFiles,
 } from './utils/contentDirectory';
 import { createContent } from './utils/fixtures';
-
-function runScript(
-  name: string,
-  contentDirectory: string,
-  ...positionals: string[]
-) {
-  const scriptPath = path.join(__dirname, `../${name}.ts`);
-  return spawnSync(
-    process.execPath,
-    [
-      '--import=tsx',
-      scriptPath,
-      `--content-directory=${contentDirectory}`,
-      ...positionals,
-    ],
-    { encoding: 'utf8' },
-  );
-}
+import { runScript } from './utils/runScript';
 
 describe('bank commands', () => {
   it('leave every file unchanged after export and import', () => {

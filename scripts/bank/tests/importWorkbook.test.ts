@@ -138,8 +138,8 @@ describe('importWorkbook', () => {
     );
   });
 
-  it('adds an official sitting with two accepted answers to the bundled bank', async () => {
-    const bank = new QuestionBank(await importOfficialSitting());
+  it('adds an official sitting with two accepted answers to the bundled bank', () => {
+    const bank = new QuestionBank(importOfficialSitting());
     expect(bank.exams[0]).toMatchObject({
       id: 'R9-1',
       contentSource: 'official',

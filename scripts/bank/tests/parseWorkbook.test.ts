@@ -124,6 +124,7 @@ describe('parseWorkbook', () => {
     ],
     ['Windows line breaks', '問\r\n①土_x000D_\n②水', '問\n①土\n②水'],
     ['a hyperlink', { text: '法令', hyperlink: 'https://example.com' }, '法令'],
+    ['decomposed kana', 'ダム'.normalize('NFD'), 'ダム'],
     ['a formula result', { formula: '1+1', result: 2 }, '2'],
   ])('reads %s', async (_, value, expected) => {
     expect((await parseEditedQuestion('問題文', value)).stem).toBe(expected);

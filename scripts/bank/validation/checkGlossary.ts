@@ -10,7 +10,7 @@ import { listQuestionTexts } from '../content/listQuestionTexts';
 import { checkGlyphs } from './checkGlyphs';
 import { convertToPlainText } from './markup';
 
-export const MIN_TERM_COUNT = 400;
+const MIN_TERM_COUNT = 400;
 
 function* checkTerms(
   glossary: readonly GlossaryTerm[],

@@ -12,7 +12,7 @@ export interface CellCodec<Value> {
   /** `text` is trimmed and not empty. Throws `CellError`. */
   decodeText(text: string): Value;
   isOptional?: boolean;
-  /** The entries of the cell's drop-down list. */
+  /** The accepted labels, which the guide sheet lists. */
   options?: string[];
 }
 

@@ -67,17 +67,9 @@ function addTableSheet<Row>(
   });
 
   for (const values of rows) {
-    const row = sheet.addRow([]);
-    columns.forEach(({ key, codec }, index) => {
-      const cell = row.getCell(index + 1);
-      cell.value = codec.encodeValue(values[key]);
-      if (codec.options) {
-        cell.dataValidation = {
-          type: 'list',
-          formulae: [`"${codec.options.join(',')}"`],
-        };
-      }
-    });
+    sheet.addRow(
+      columns.map(({ key, codec }) => codec.encodeValue(values[key])),
+    );
   }
 }
 
@@ -85,6 +77,15 @@ function addGuideSheet(workbook: Workbook): void {
   const sheet = workbook.addWorksheet(GUIDE_SHEET_NAME);
   sheet.columns = [20, 100].map(width => ({ width, style: CELL_STYLE }));
   sheet.addRows(GUIDE_ROWS);
+  const columns = [...listColumns(QUESTION_SHEET), ...listColumns(EXAM_SHEET)];
+  for (const { header, codec } of columns) {
+    if (codec.options) {
+      sheet.addRow([
+        header,
+        `次のどれかを書きます：${codec.options.join('、')}`,
+      ]);
+    }
+  }
 }
 
 export function createWorkbook(exam: ExamFile): Workbook {

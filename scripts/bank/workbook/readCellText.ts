@@ -65,9 +65,10 @@ function convertValue(value: CellValue, numberFormat = 'General'): string {
   return convertValue(value.result, numberFormat);
 }
 
-/** Returns trimmed markup with LF line breaks. Throws `CellError`. */
+/** Returns trimmed NFC markup with LF line breaks. Throws `CellError`. */
 export function readCellText(cell: Cell): string {
   return convertValue(cell.value, cell.numFmt)
     .replace(/\r+\n?/g, '\n')
+    .normalize('NFC')
     .trim();
 }

@@ -6,7 +6,6 @@ import {
   formatQuestionId,
   type Content,
 } from '../../content/Content';
-import { MIN_TERM_COUNT } from '../../validation/checkGlossary';
 
 const QUESTION_TEXTS = [
   {
@@ -77,7 +76,7 @@ export function createExam(
 }
 
 export function createGlossary(): GlossaryTerm[] {
-  return Array.from({ length: MIN_TERM_COUNT }, (_, index) => ({
+  return Array.from({ length: 400 }, (_, index) => ({
     id: `term-${index}`,
     term: `T${index}`,
     reading: 'てぃー',

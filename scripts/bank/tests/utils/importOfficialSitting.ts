@@ -1,12 +1,16 @@
+import assert from 'node:assert';
 import fs from 'node:fs';
 import path from 'node:path';
 import type { BankSource } from '../../../../src/features/question-bank/application/QuestionBank';
-import { buildBankSource } from '../../generation/buildBank';
+import { getExamPath } from '../../content/Content';
 import { BUNDLED_CONTENT_DIRECTORY } from '../../projectPaths';
-import { createWorkbook } from '../../workbook/createWorkbook';
-import { importWorkbook } from '../../workbook/importWorkbook';
-import { createTemporaryDirectory } from './contentDirectory';
-import { createExam } from './fixtures';
+import {
+  createContentDirectory,
+  createTemporaryDirectory,
+  readFiles,
+} from './contentDirectory';
+import { createContent, createExam } from './fixtures';
+import { runScript } from './runScript';
 
 const OFFICIAL_EXAM = createExam({ eraYear: 9, contentSource: 'official' }, [
   {
@@ -22,17 +26,34 @@ const OFFICIAL_EXAM = createExam({ eraYear: 9, contentSource: 'official' }, [
   },
 ]);
 
+function runScriptOrThrow(...parameters: Parameters<typeof runScript>): void {
+  const { status, stderr } = runScript(...parameters);
+  assert.equal(status, 0, stderr);
+}
+
 /**
  * Imports a workbook with an invented official R9-1 into a temporary copy of the bundled content.
  * The sitting has three questions, and R9-1-001 accepts choice indexes 0 and 2.
- * Requires real timers.
+ * The commands run in child processes because the app's Jest preset cannot load exceljs.
  */
-export async function importOfficialSitting(): Promise<BankSource> {
-  const directory = createTemporaryDirectory();
-  const contentDirectory = path.join(directory, 'content');
-  const workbookPath = path.join(directory, 'R9-1.xlsx');
+export function importOfficialSitting(): BankSource {
+  const sourceDirectory = createContentDirectory({
+    ...createContent(),
+    exams: [OFFICIAL_EXAM],
+  });
+  const workbookPath = path.join(sourceDirectory, 'official.xlsx');
+  runScriptOrThrow('export', sourceDirectory, OFFICIAL_EXAM.id, workbookPath);
+
+  const contentDirectory = createTemporaryDirectory();
   fs.cpSync(BUNDLED_CONTENT_DIRECTORY, contentDirectory, { recursive: true });
-  await createWorkbook(OFFICIAL_EXAM).xlsx.writeFile(workbookPath);
-  await importWorkbook(contentDirectory, workbookPath);
-  return buildBankSource(contentDirectory);
+  runScriptOrThrow('import', contentDirectory, workbookPath);
+
+  const files = readFiles(contentDirectory);
+  const parseFile = (file: string) => JSON.parse(files[path.normalize(file)]);
+  return {
+    catalog: parseFile('generated/catalog.json'),
+    loadExam: examId => parseFile(getExamPath(examId)),
+    loadFigures: () => parseFile('generated/figures.json'),
+    loadReadings: examId => parseFile(`generated/readings/${examId}.json`),
+  };
 }
