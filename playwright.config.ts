@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { getDevPorts } from './dev/devConfig';
 
-const PORT_OFFSET = 1000;
+export const PORT_OFFSET = 1000;
 const ports = getDevPorts(PORT_OFFSET);
 
 function getDatabaseUrl(): string {

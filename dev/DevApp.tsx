@@ -1,4 +1,3 @@
-import '../global.css';
 import { Suspense, use } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';

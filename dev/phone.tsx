@@ -1,4 +1,5 @@
 // The entry of debug builds: the real native adapters, the local servers and the fake store.
+import '../global.css';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';

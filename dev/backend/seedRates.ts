@@ -1,5 +1,6 @@
 // `npm run dev:rates`: sends invented answers to the dev server, so that rates have something to show.
 import { randomInt, randomUUID } from 'node:crypto';
+import { parseArgs } from 'node:util';
 import catalog from '../../content/generated/catalog.json';
 import type { ApiSchemas } from '../../src/shared/api/schemas';
 import { createAnonymousHttpClient } from '../../src/shared/infrastructure/createAnonymousHttpClient';
@@ -22,12 +23,12 @@ function createContribution(
   };
 }
 
-async function seedRates(examId: string): Promise<void> {
+async function seedRates(examId: string, apiUrl: string): Promise<void> {
   const exam = catalog.find(candidate => candidate.id === examId);
   if (!exam) {
     throw new Error(`examId "${examId}" is not in the bank`);
   }
-  const httpClient = createAnonymousHttpClient(createDevConfig().apiUrl);
+  const httpClient = createAnonymousHttpClient(apiUrl);
   for (const { id, correctIndex } of exam.questions) {
     await Promise.all(
       Array.from({ length: ANSWERS_PER_QUESTION }, () =>
@@ -40,7 +41,15 @@ async function seedRates(examId: string): Promise<void> {
   );
 }
 
-seedRates(process.argv[2] ?? 'R8-2').catch((error: Error) => {
+const { values: options } = parseArgs({
+  options: {
+    exam: { type: 'string', default: 'R8-2' },
+    'port-offset': { type: 'string', default: '0' },
+  },
+});
+const config = createDevConfig(Number(options['port-offset']));
+
+seedRates(options.exam, config.apiUrl).catch((error: Error) => {
   console.error(
     `No sample rates were added; is "npm run dev" running? ${error}`,
   );

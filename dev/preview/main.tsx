@@ -1,5 +1,4 @@
 // The entry of the browser preview: a stand-in for each native adapter.
-import './preview.css';
 import { createRoot } from 'react-dom/client';
 import { createBrowserAuthAdapters } from '../auth/createBrowserAuthAdapters';
 import { DevApp, type DevDependencies } from '../DevApp';

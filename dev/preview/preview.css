@@ -1,3 +1,5 @@
+@import '../../global.css';
+
 @font-face {
   font-family: 'BIZUDPGothic-Regular';
   src: url('../../assets/fonts/BIZUDPGothic-Regular.ttf');
@@ -12,4 +14,9 @@
   display: flex;
   height: 100dvh;
   overflow: hidden;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
 }

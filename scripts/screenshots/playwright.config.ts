@@ -18,6 +18,7 @@ const VARIANTS = [
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
+  globalSetup: './seedRates.ts',
   fullyParallel: true,
   timeout: 900_000,
   projects: [

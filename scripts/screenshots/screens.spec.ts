@@ -37,7 +37,7 @@ test('a free user practises', async ({ app, captureScreen }) => {
     if (number === 3) {
       await app.pressButton(/^図を拡大/);
       await captureScreen('figure-viewer');
-      await app.pressButton('閉じる');
+      await app.pressButton('図を閉じる');
     }
     await app.answerQuestion(2);
     if (number === 8) {
@@ -188,6 +188,7 @@ test('a user visits the settings', async ({
   await app.pressButton('戻る');
   await app.pressButton(/^アカウント/);
   await app.pressButton(/^ログアウト/);
+  await app.pressButton('ログアウトする');
   await app.getControl('button', 'ログイン').waitFor();
   await app.launch();
   await app.getText('同期を一時停止中').waitFor();

@@ -16,7 +16,7 @@ export function Chip({ label, count, role, isSelected, onPress }: ChipProps) {
       aria-checked={isSelected}
       aria-label={count === undefined ? label : `${label} ${count}問`}
       onPress={onPress}
-      className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-full border px-4 py-2 active:opacity-70 ${
+      className={`min-h-12 min-w-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-2 active:opacity-70 ${
         isSelected ? 'border-primary bg-primary' : 'border-border bg-card'
       }`}
     >

@@ -1,16 +1,43 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Route from 'lucide-react-native/icons/route';
 import { View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { useVisualEffects } from '../../../shared/context/visualEffects';
 import { useAppNavigation } from '../../../shared/navigation';
-import { Button, ProgressBar, Text, usePalette } from '../../../shared/ui';
+import {
+  Button,
+  InfoRow,
+  ListCard,
+  ProgressBar,
+  Text,
+  usePalette,
+} from '../../../shared/ui';
 import { ProBadge } from '../../billing';
 import { FIELD_COLORS, FIELDS } from '../../question-bank';
 
 const SAMPLE_PERCENTS = [78, 46, 64, 85, 57];
 const SAMPLE_LINE_POINTS = '4,52 40,40 76,46 112,28 148,34 184,18 220,24 256,8';
 
-/** Reads no study data: the shapes are fixed samples. */
-export function LockedAnalysis() {
+const BENEFITS = [
+  {
+    icon: Gauge,
+    label: '予想得点と弱点',
+    description: '合格ラインとの差と、苦手な分野',
+  },
+  {
+    icon: Route,
+    label: '本番で選ぶテーマ',
+    description: '選択問題で点を取りやすい組み合わせ',
+  },
+  {
+    icon: CalendarDays,
+    label: '毎日の記録',
+    description: '正答率の推移と、学習カレンダー',
+  },
+];
+
+function SampleCard() {
   const navigation = useAppNavigation();
   const palette = usePalette();
   const { Blur } = useVisualEffects();
@@ -51,7 +78,7 @@ export function LockedAnalysis() {
           今受けたら、何点取れる？
         </Text>
         <Text size="sm" color="muted-foreground" className="text-center">
-          予想得点、苦手な分野、選択問題の作戦、毎日の学習記録を、あなたの解答から分析します。
+          これまでの解答から、すぐに分析できます。
         </Text>
         <Button
           label="Proの内容を見る"
@@ -62,5 +89,19 @@ export function LockedAnalysis() {
         />
       </View>
     </View>
+  );
+}
+
+/** Reads no study data: the shapes are fixed samples. */
+export function LockedAnalysis() {
+  return (
+    <>
+      <SampleCard />
+      <ListCard>
+        {BENEFITS.map(benefit => (
+          <InfoRow key={benefit.label} {...benefit} />
+        ))}
+      </ListCard>
+    </>
   );
 }

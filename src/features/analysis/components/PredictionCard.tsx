@@ -42,7 +42,7 @@ export function PredictionCard({
         />
       )}
       <Text size="xs" color="muted-foreground">
-        初めて解いたときの正誤から推定します。選択問題で得意なテーマを選んだ場合の点数で、合否を保証するものではありません。
+        初めて解いたときの正誤をもとに、選択問題で得意なテーマを選んだ場合の点数を推定しています。
       </Text>
     </Card>
   );

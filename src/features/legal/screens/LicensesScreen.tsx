@@ -21,7 +21,7 @@ export function LicensesScreen() {
         renderRow={licensedPackage => (
           <MenuRow
             label={licensedPackage.name}
-            description={`${licensedPackage.version}・${licensedPackage.license}`}
+            description={`${licensedPackage.version} / ${licensedPackage.license}`}
             onPress={() => setOpenPackage(licensedPackage)}
           />
         )}

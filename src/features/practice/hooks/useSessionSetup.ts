@@ -3,6 +3,7 @@ import { useDevice } from '../../../shared/context/device';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { Exam } from '../../question-bank';
 import {
+  getProgress,
   useQuestionStates,
   useResumableSessions,
   useStartSession,
@@ -32,6 +33,7 @@ export function useSessionSetup(exam: Exam) {
     options,
     changeOptions: (changes: Partial<PracticeOptions>) =>
       setOptions({ ...options, ...changes }),
+    progress: getProgress(exam.questions, states),
     countQuestions,
     questionCount: Math.min(countQuestions(options.filter), options.maxCount),
     unfinishedSession: useResumableSessions().find(

@@ -1,5 +1,6 @@
 import type { ScreenProps } from '../../../shared/navigation';
 import {
+  Card,
   ChipGroup,
   Notice,
   Screen,
@@ -13,6 +14,7 @@ import {
   useQuestionBank,
 } from '../../question-bank';
 import {
+  ProgressOverview,
   ResumeCard,
   SessionLengthSection,
   StartSessionFooter,
@@ -70,6 +72,11 @@ export function SessionSetupScreen({ route }: ScreenProps<'SessionSetup'>) {
           onChange={maxCount => changeOptions({ maxCount })}
         />
         <Notice message={formatContentCredit(exam)} />
+        <Section title="この回の成績">
+          <Card>
+            <ProgressOverview progress={setup.progress} />
+          </Card>
+        </Section>
       </ScrollBody>
     </Screen>
   );

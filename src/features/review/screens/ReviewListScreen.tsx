@@ -13,7 +13,7 @@ import { useReviewList } from '../hooks/useReviewList';
 
 const TAB_TEXTS = {
   wrong: {
-    hint: `復習で${REVIEW_STREAK_TARGET}回続けて正解するか、左にスワイプするとリストから外れます。`,
+    hint: `復習で${REVIEW_STREAK_TARGET}回続けて正解するか、左にスワイプすると外れます。`,
     emptyMessage: '間違えた問題は、ここに自動で集まります。',
   },
   saved: {

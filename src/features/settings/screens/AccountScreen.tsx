@@ -18,7 +18,7 @@ function AccountBody({ account }: { account: Account }) {
     case 'guest':
       return (
         <>
-          <CompanionMessage message="ログインしておけば、大事な学習記録をなくさずにすむぞ。" />
+          <CompanionMessage message="ログインしておけば、大事な学習記録をなくさずにすむよ。" />
           <SignInBenefits />
           <Notice message="これまでの記録は、そのまま引き継がれます。ログインしなくても学習できます。" />
         </>

@@ -81,7 +81,7 @@ export function ExamDateScreen() {
             )}
           />
         </Card>
-        <Notice message="残りの日数をホームに表示します。正式な日程は、全国建設研修センターの案内で確かめてください。" />
+        <Notice message="残りの日数をホームに表示します。正式な日程は、公式の案内で確かめてください。" />
         {upcomingDate !== undefined && (
           <Button
             label="試験日の設定を消す"

@@ -34,17 +34,17 @@ const RULES = [
   {
     icon: Timer,
     label: '時間は止まりません',
-    description: 'アプリを閉じても進み、0になると自動で提出します。',
+    description: 'アプリを閉じても進み、時間切れで自動提出',
   },
   {
     icon: ListChecks,
     label: '選択問題は決まった数だけ',
-    description: '多く解答すると、先に解答したものだけを採点します。',
+    description: '超えたときは、先に解答した分だけ採点',
   },
   {
     icon: LayoutGrid,
     label: '提出は右上の問題一覧から',
-    description: '正解と解説は、提出したあとに見られます。',
+    description: '正解と解説は、提出したあとに表示',
   },
 ];
 
