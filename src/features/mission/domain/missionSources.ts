@@ -1,3 +1,4 @@
+import { compareStrings } from '../../../shared/domain/collections';
 import type { Field, QuestionSummary } from '../../question-bank';
 import {
   getAnswerStatus,
@@ -29,6 +30,10 @@ export function listMissionSources(
   const getStatus = (questionId: string) =>
     getAnswerStatus(states.get(questionId));
   const { wrong, saved } = getReviewLists(questions, states);
+  // An answer does not remove a saved question, so the list's own order would repeat daily.
+  saved.sort((left, right) =>
+    compareStrings(left.lastAnsweredAt ?? '', right.lastAnsweredAt ?? ''),
+  );
   const weakFieldSources = rankWeakFields(listFieldProgress(questions, states))
     .slice(0, 1)
     .map(({ field, accuracyPercent }): MissionSource => {
