@@ -32,9 +32,10 @@ export function listBundleProblems({
       `the bytecode is ${bytecodeBytes} bytes; the limit is ${MAX_BYTECODE_BYTES}`,
     );
   }
-  const missingTokens = (Object.keys(PALETTES.light) as ColorToken[]).filter(
-    token => !code.includes(formatCompiledVariable(token)),
-  );
+  // NativeWind omits a variable that no class uses. Every screen uses `background`.
+  const missingTokens = (Object.keys(PALETTES.light) as ColorToken[])
+    .filter(token => token === 'background' || code.includes(`"--${token}"`))
+    .filter(token => !code.includes(formatCompiledVariable(token)));
   if (missingTokens.length > 0) {
     problems.push(
       `NativeWind compiled no light and dark pair for: ${missingTokens}`,

@@ -14,9 +14,17 @@ const HERMESC_PATH = resolveProjectPath(
 /** Returns the size of the bytecode in bytes. */
 function compileBundle({ filePath }: Bundle): number {
   const bytecodePath = `${filePath}.hbc`;
+  // As in Xcode and Gradle, debug information goes to a source map, not into the bytecode.
   execFileSync(
     HERMESC_PATH,
-    ['-O', '-w', '-emit-binary', `-out=${bytecodePath}`, filePath],
+    [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-output-source-map',
+      `-out=${bytecodePath}`,
+      filePath,
+    ],
     { stdio: 'inherit' },
   );
   return fs.statSync(bytecodePath).size;

@@ -8,7 +8,7 @@ const OUTPUT_DIRECTORY = resolveProjectPath('build/bundles');
 export interface Bundle {
   platform: 'ios' | 'android';
   filePath: string;
-  /** The bundled modules, relative to the project directory, with `/` separators. */
+  /** The bundled modules, relative to the project directory. */
   sourcePaths: string[];
 }
 
@@ -40,13 +40,14 @@ function buildBundle(platform: Bundle['platform']): Bundle {
     '--minify=false',
     `--bundle-output=${filePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   const { sources }: { sources: string[] } = JSON.parse(
     fs.readFileSync(sourceMapPath, 'utf8'),
   );
-  const sourcePaths = sources.map(source => source.replaceAll(path.sep, '/'));
+  const sourcePaths = sources.map(source =>
+    path.relative(PROJECT_DIRECTORY, source),
+  );
   return { platform, filePath, sourcePaths };
 }
 

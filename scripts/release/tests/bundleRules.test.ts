@@ -34,12 +34,17 @@ describe('listBundleProblems', () => {
     );
   });
 
+  it('reports a bundle without compiled styles', () => {
+    expect(formatProblems({ code: '' })).toContain('pair for: background');
+  });
+
   it('reports only the colour variables that lack a dark value', () => {
     const problems = formatProblems({
       code: '"--background":{light:[250,251,252],dark:[15,23,42]},"--card":{light:[255,255,255]}',
     });
 
-    expect(problems).toContain('card');
-    expect(problems).not.toContain('background');
+    expect(problems).toBe(
+      'NativeWind compiled no light and dark pair for: card',
+    );
   });
 });
