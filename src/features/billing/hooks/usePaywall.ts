@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from '../../../shared/hooks/useStore';
 import { queryKeys } from '../../../shared/queryKeys';
 import { useToast } from '../../../shared/ui';
@@ -12,6 +13,16 @@ export function usePaywall(onUnlocked?: () => void) {
   const { showToast, showError } = useToast();
   const [isUpgrade] = useState(isPro && entitlement.kind === 'monthly');
   const [selectedKind, selectKind] = useState<PlanKind>('lifetime');
+
+  // Follows the entitlement, because a pending payment completes outside `purchase`.
+  const isUnlocked = isPro && (!isUpgrade || entitlement.kind === 'lifetime');
+  useFocusEffect(
+    useCallback(() => {
+      if (isUnlocked) {
+        onUnlocked?.();
+      }
+    }, [isUnlocked, onUnlocked]),
+  );
 
   const productsQuery = useQuery({
     queryKey: queryKeys.storeProducts(),
@@ -34,7 +45,6 @@ export function usePaywall(onUnlocked?: () => void) {
             ? '買い切りプランになりました。月額プランは自動では止まらないため、ストアで解約してください。'
             : 'Proが使えるようになりました。',
         });
-        onUnlocked?.();
       }
     },
     onError: () =>
@@ -48,7 +58,6 @@ export function usePaywall(onUnlocked?: () => void) {
     onSuccess: status => {
       if (status.isPro) {
         showToast({ message: '購入を復元しました。' });
-        onUnlocked?.();
       } else {
         showToast({ message: '復元できる購入は見つかりませんでした。' });
       }
