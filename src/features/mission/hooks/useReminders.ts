@@ -37,7 +37,7 @@ export function useReminderSchedule(): void {
   useEffect(
     () =>
       reminders.scheduler.subscribeToPress(() =>
-        navigation.navigate('Mission'),
+        navigation.navigate('Mission', undefined, { pop: true }),
       ),
     [navigation, reminders],
   );
