@@ -1,4 +1,4 @@
-import type { Clock } from '../../../shared/application/ports';
+import type { Clock, Unsubscribe } from '../../../shared/application/ports';
 import { SerialQueue } from '../../../shared/application/SerialQueue';
 import { toggleItem } from '../../../shared/domain/collections';
 import type { QuestionBank } from '../../question-bank';
@@ -24,9 +24,16 @@ export function findRunningExam(
     .find(session => session.id === snapshot.ownedSimulatorSessionId);
 }
 
+/** The question on the screen, and its time that `recordVisit` has not stored yet. */
+interface OpenVisit {
+  questionId: string;
+  durationSec: number;
+}
+
 /** Changes and submits the running exam, one operation at a time. */
 export class Simulator {
   private readonly queue = new SerialQueue();
+  private getOpenVisit: (() => OpenVisit) | undefined;
 
   constructor(
     private readonly studyRecords: StudyRecords,
@@ -56,6 +63,14 @@ export class Simulator {
       responses: addDuration(responses, questionId, durationSec),
       currentIndex,
     }));
+  }
+
+  /** Makes every submission include the open visit, also one that the deadline triggers. */
+  trackOpenVisit(getOpenVisit: () => OpenVisit): Unsubscribe {
+    this.getOpenVisit = getOpenVisit;
+    return () => {
+      this.getOpenVisit = undefined;
+    };
   }
 
   /** Resolves to false when there was nothing to submit. */
@@ -89,10 +104,18 @@ export class Simulator {
 
   private async submitSession(session: ExamSession): Promise<void> {
     const exam = this.bank.getExam(session.examId);
+    const visit = this.getOpenVisit?.();
+    const responses = visit
+      ? addDuration(session.responses, visit.questionId, visit.durationSec)
+      : session.responses;
     await this.studyRecords.recordAnswers.execute(
       session.id,
-      listSubmittedAnswers(exam, session, this.clock.getTime()),
-      { status: 'submitted' },
+      listSubmittedAnswers(
+        exam,
+        { ...session, responses },
+        this.clock.getTime(),
+      ),
+      { status: 'submitted', responses },
     );
   }
 }

@@ -9,7 +9,7 @@ type ExamEvent =
 
 interface ExamEffects {
   onLeaveQuestion(questionIndex: number, nextIndex: number): void;
-  submitExam(questionIndex: number): Promise<unknown>;
+  submitExam(): Promise<unknown>;
   onSubmitError(): void;
 }
 
@@ -20,11 +20,7 @@ export function createExamMachine(initialIndex: number, effects: ExamEffects) {
       context: {} as { questionIndex: number },
       events: {} as ExamEvent,
     },
-    actors: {
-      submitExam: fromPromise(({ input }: { input: number }) =>
-        effects.submitExam(input),
-      ),
-    },
+    actors: { submitExam: fromPromise(effects.submitExam) },
   }).createMachine({
     id: 'exam',
     context: { questionIndex: initialIndex },
@@ -56,7 +52,6 @@ export function createExamMachine(initialIndex: number, effects: ExamEffects) {
       submitting: {
         invoke: {
           src: 'submitExam',
-          input: ({ context }) => context.questionIndex,
           onDone: 'submitted',
           onError: { target: 'running', actions: effects.onSubmitError },
         },

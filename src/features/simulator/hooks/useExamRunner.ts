@@ -27,16 +27,22 @@ export function useExamRunner(session: ExamSession) {
   const [machine] = useState(() =>
     createExamMachine(session.currentIndex, {
       onLeaveQuestion: recordVisit,
-      submitExam: index => {
-        recordVisit(index);
-        return simulator.submitExam();
-      },
+      submitExam: () => simulator.submitExam(),
       onSubmitError: showWriteError,
     }),
   );
   const [state, send] = useMachine(machine);
   const { questionIndex } = state.context;
   const questionId = session.questionIds[questionIndex];
+
+  useEffect(
+    () =>
+      simulator.trackOpenVisit(() => ({
+        questionId,
+        durationSec: stopwatch.getElapsedSec(),
+      })),
+    [questionId, simulator, stopwatch],
+  );
 
   const recordCurrentVisit = useEffectEvent(() => recordVisit(questionIndex));
   useEffect(() => {
