@@ -47,7 +47,10 @@ export default defineConfig({
       timeout: 600_000,
     },
     {
-      command: `npx vite dev/preview --port ${ports.preview}`,
+      command: `npx vite build dev/preview --mode development --logLevel error && npx vite preview dev/preview --port ${ports.preview}`,
+      // A development build keeps React's warnings.
+      env: { NODE_ENV: 'development' },
+      timeout: 600_000,
       cwd: __dirname,
       url: `http://127.0.0.1:${ports.preview}`,
     },

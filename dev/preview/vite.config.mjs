@@ -39,6 +39,14 @@ export default defineConfig({
     include: ['react/jsx-runtime'],
     rolldownOptions: { plugins: [createWorkletsPlugin()] },
   },
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: {
+      input: ['dev/preview/index.html', 'dev/preview/sample-history.html'],
+    },
+  },
   clearScreen: false,
   logLevel: 'warn',
   server: { host: '127.0.0.1', strictPort: true },

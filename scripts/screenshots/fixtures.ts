@@ -28,9 +28,15 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   app: async ({ page }, provide, { project }) => {
     // Only text is sized in rem, so the root font size acts as the system font scale.
-    const css = `html { font-size: ${
-      project.metadata.fontScale ?? 100
-    }% } #billing-panel { display: none }`;
+    // The zoom stands in for maxFontSizeMultiplier, which react-native-web ignores.
+    const { fontScale = 100 } = project.metadata;
+    const css = `
+      html { font-size: ${fontScale}% }
+      [data-testid="limited-scale-text"] { zoom: ${Math.min(
+        1,
+        130 / fontScale,
+      )} }
+      #billing-panel { display: none }`;
     await page.addInitScript(text => {
       const sheet = new CSSStyleSheet();
       sheet.replaceSync(text);

@@ -131,6 +131,39 @@ test('a Pro user sits a simulated exam', async ({
   await captureScreen('simulator');
 });
 
+test('a Pro user opens the questions with the hardest layouts', async ({
+  app,
+  captureScreen,
+}) => {
+  async function captureQuestion(
+    examName: string,
+    number: number,
+    name: string,
+  ) {
+    await app.launch();
+    await app.openTab('演習');
+    await app.pressButton('模擬試験');
+    await app.pressButton(examName);
+    await app.pressButton(/開始する$/);
+    await app.pressButton('問題一覧と提出');
+    await app.pressButton(`No.${number}、未解答`);
+    await captureScreen(name);
+  }
+
+  await launchAsProUser(app);
+  await captureQuestion('令和6年度 後期', 48, 'layout-table');
+  await captureQuestion('令和7年度 後期', 65, 'layout-overbar');
+  await captureQuestion('令和8年度 後期', 59, 'layout-blanks');
+
+  await app.launch();
+  await app.pressButton('設定');
+  await app.pressButton(/^文字サイズ/);
+  await app.getControl('radio', '特大').click();
+  await app.getControl('switch', 'ふりがな').click();
+  await captureScreen('display-settings-largest');
+  await captureQuestion('令和4年度 後期', 54, 'layout-longest-furigana');
+});
+
 test('a user visits the settings', async ({
   app,
   page,

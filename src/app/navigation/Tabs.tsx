@@ -12,7 +12,12 @@ import { AnalysisScreen } from '../../features/analysis';
 import { HomeScreen } from '../../features/home';
 import { PracticeScreen } from '../../features/practice';
 import { SignInPrompt, SyncPausedBanner } from '../../features/sync';
-import { FONT_FAMILIES, usePalette, type IconGlyph } from '../../shared/ui';
+import {
+  FONT_FAMILIES,
+  FontScaleLimit,
+  usePalette,
+  type IconGlyph,
+} from '../../shared/ui';
 import type { TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
@@ -36,7 +41,9 @@ function createTabOptions(
 function renderTabBar(props: BottomTabBarProps) {
   return (
     <>
-      <SyncPausedBanner />
+      <FontScaleLimit>
+        <SyncPausedBanner />
+      </FontScaleLimit>
       <BottomTabBar {...props} />
     </>
   );

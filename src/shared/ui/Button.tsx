@@ -49,7 +49,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2 active:opacity-70 ${classes} ${className}`}
+      className={`min-h-14 flex-row items-center justify-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${classes} ${className}`}
     >
       {isBusy && <ActivityIndicator color={palette[color]} />}
       {icon && !isBusy && <Icon glyph={icon} color={color} />}

@@ -53,7 +53,6 @@ export function MonthCalendar({
             key={label}
             size="xs"
             color="muted-foreground"
-            maxFontSizeMultiplier={1.3}
             className="flex-1 text-center"
           >
             {label}

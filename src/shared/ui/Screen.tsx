@@ -12,6 +12,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from './Text';
 
 /** The centred column. A virtualised list uses it as its `contentContainerClassName`. */
 export const COLUMN_CLASSES = 'w-full max-w-column self-center';
@@ -40,7 +41,9 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
-      <View className={COLUMN_CLASSES}>{header}</View>
+      <View className={COLUMN_CLASSES}>
+        <FontScaleLimit>{header}</FontScaleLimit>
+      </View>
       <View className="flex-1">{children}</View>
       {footer ? (
         <View
@@ -48,7 +51,9 @@ export function Screen({
           className="border-t border-border bg-card"
           style={{ paddingBottom }}
         >
-          <View className={`${COLUMN_CLASSES} gap-2 px-4 py-3`}>{footer}</View>
+          <View className={`${COLUMN_CLASSES} gap-2 px-4 py-3`}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
         </View>
       ) : (
         <View style={{ paddingBottom }} />

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { COLUMN_CLASSES } from './Screen';
-import { Text } from './Text';
+import { FontScaleLimit, Text } from './Text';
 
 interface SheetProps {
   title: string;
@@ -44,15 +44,21 @@ export function Sheet({
           style={{ paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center py-2 pl-5 pr-2">
-            <Text role="heading" size="lg" isBold className="flex-1">
-              {title}
-            </Text>
+            <FontScaleLimit>
+              <Text role="heading" size="lg" isBold className="flex-1">
+                {title}
+              </Text>
+            </FontScaleLimit>
             <IconButton icon={X} label="閉じる" onPress={onClose} />
           </View>
           <ScrollView contentContainerClassName="gap-3 px-5 pb-5">
             {children}
           </ScrollView>
-          {footer && <View className="gap-2 px-5 pb-3">{footer}</View>}
+          {footer && (
+            <View className="gap-2 px-5 pb-3">
+              <FontScaleLimit>{footer}</FontScaleLimit>
+            </View>
+          )}
         </View>
       </View>
     </Modal>

@@ -1,3 +1,4 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -24,6 +25,18 @@ const COLOR_CLASSES = {
   destructive: 'text-destructive',
 };
 
+const LIMITED_SCALE_PROPS = {
+  maxFontSizeMultiplier: 1.3,
+  testID: 'limited-scale-text',
+};
+
+const ScaleLimitContext = createContext(false);
+
+/** Caps the system font scale where text cannot scroll or wrap: fixed bars and grid cells. */
+export function FontScaleLimit({ children }: PropsWithChildren) {
+  return <ScaleLimitContext value>{children}</ScaleLimitContext>;
+}
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
@@ -40,10 +53,12 @@ export function Text({
   className = '',
   ...textProps
 }: TextProps) {
+  const isScaleLimited = useContext(ScaleLimitContext);
   const fontClass = isBold ? 'font-bold' : 'font-regular';
   return (
     <NativeText
       className={`${fontClass} ${SIZE_CLASSES[size]} ${COLOR_CLASSES[color]} ${className}`}
+      {...(isScaleLimited && LIMITED_SCALE_PROPS)}
       {...textProps}
     />
   );

@@ -28,7 +28,7 @@ export function ToggleButton({
       }`}
     >
       <Icon glyph={icon} color={color} isFilled={isOn} />
-      <Text size="xs" isBold color={color} maxFontSizeMultiplier={1.3}>
+      <Text size="xs" isBold color={color}>
         {label}
       </Text>
     </Pressable>

@@ -31,7 +31,7 @@ export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Statistic } from './Statistic';
 export { Tag } from './Tag';
-export { Text, type TextColor } from './Text';
+export { FontScaleLimit, Text, type TextColor } from './Text';
 export { TextField } from './TextField';
 export { TextLinkButton } from './TextLinkButton';
 export { FONT_FAMILIES } from './theme/fonts';

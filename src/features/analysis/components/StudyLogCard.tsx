@@ -6,6 +6,7 @@ import type { LocalDate } from '../../../shared/domain/time';
 import {
   Card,
   CardTitle,
+  FontScaleLimit,
   MonthCalendar,
   Statistic,
   Text,
@@ -29,7 +30,7 @@ function DayCell({ date, dayOfMonth, answerCount, isToday }: DayCellProps) {
         hasAnswers ? 'bg-accent' : 'bg-transparent'
       } ${isToday ? 'border-primary' : 'border-transparent'}`}
     >
-      <Text size="xs" color="muted-foreground" maxFontSizeMultiplier={1.3}>
+      <Text size="xs" color="muted-foreground">
         {dayOfMonth}
       </Text>
       {hasAnswers && (
@@ -37,7 +38,6 @@ function DayCell({ date, dayOfMonth, answerCount, isToday }: DayCellProps) {
           size="xs"
           isBold
           color="accent-foreground"
-          maxFontSizeMultiplier={1.3}
           numberOfLines={1}
           adjustsFontSizeToFit
         >
@@ -69,19 +69,21 @@ export function StudyLogCard({
           unit="問"
         />
       </View>
-      <MonthCalendar
-        initialDate={today}
-        minDate={firstDate}
-        maxDate={today}
-        renderDay={(date, dayOfMonth) => (
-          <DayCell
-            date={date}
-            dayOfMonth={dayOfMonth}
-            answerCount={log.get(date)?.answerCount ?? 0}
-            isToday={date === today}
-          />
-        )}
-      />
+      <FontScaleLimit>
+        <MonthCalendar
+          initialDate={today}
+          minDate={firstDate}
+          maxDate={today}
+          renderDay={(date, dayOfMonth) => (
+            <DayCell
+              date={date}
+              dayOfMonth={dayOfMonth}
+              answerCount={log.get(date)?.answerCount ?? 0}
+              isToday={date === today}
+            />
+          )}
+        />
+      </FontScaleLimit>
       <Text size="xs" color="muted-foreground">
         日付の下の数字は、その日に解いた問題数です。
       </Text>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Companion, Text } from '../../../shared/ui';
+import { Companion, FontScaleLimit, Text } from '../../../shared/ui';
 import {
   isCorrectChoice,
   listCorrectIndexes,
@@ -27,12 +27,14 @@ export function Verdict({ question, chosenIndex }: VerdictProps) {
     >
       <ResultMark isCorrect={isCorrect} size={36} />
       <View className="flex-1 py-3">
-        <Text size="2xl" isBold color={color}>
-          {isCorrect ? '正解' : '不正解'}
-        </Text>
-        <Text size="sm" color={color}>
-          {`答えは ${correctNumbers.join(' と ')} です`}
-        </Text>
+        <FontScaleLimit>
+          <Text size="2xl" isBold color={color}>
+            {isCorrect ? '正解' : '不正解'}
+          </Text>
+          <Text size="sm" color={color}>
+            {`答えは ${correctNumbers.join(' と ')} です`}
+          </Text>
+        </FontScaleLimit>
       </View>
       <View className="self-end">
         <Companion expression={isCorrect ? 'cheering' : 'thinking'} size={72} />

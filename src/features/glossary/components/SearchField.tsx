@@ -26,7 +26,7 @@ export function SearchField({ hasQuery, onChangeQuery }: SearchFieldProps) {
         ref={inputRef}
         role="searchbox"
         aria-label="用語を検索"
-        placeholder="用語や読みで検索"
+        placeholder="用語・読みで検索"
         placeholderTextColor={palette['muted-foreground']}
         autoCapitalize="none"
         enterKeyHint="search"

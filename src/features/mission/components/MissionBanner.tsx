@@ -1,7 +1,12 @@
 import { Pressable, View } from 'react-native';
 import { useVisualEffects } from '../../../shared/context/visualEffects';
 import { useAppNavigation } from '../../../shared/navigation';
-import { Companion, Text, usePalette } from '../../../shared/ui';
+import {
+  Companion,
+  FontScaleLimit,
+  Text,
+  usePalette,
+} from '../../../shared/ui';
 import { ProBadge, useIsPro } from '../../billing';
 import { MISSION_QUESTION_COUNT } from '../domain/missionSources';
 import { useTodayMission } from '../hooks/useTodayMission';
@@ -50,15 +55,17 @@ export function MissionBanner() {
     >
       {!isPro && <Gradient colors={[palette.accent, palette.card]} />}
       <View className="flex-1 gap-0.5 py-4">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text size="sm" isBold color={color}>
-            今日のミッション
+        <FontScaleLimit>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text size="sm" isBold color={color}>
+              今日のミッション
+            </Text>
+            {!isPro && <ProBadge />}
+          </View>
+          <Text size="3xl" isBold color={color}>
+            {headline}
           </Text>
-          {!isPro && <ProBadge />}
-        </View>
-        <Text size="3xl" isBold color={color}>
-          {headline}
-        </Text>
+        </FontScaleLimit>
         <Text size="sm" color={color}>
           {caption}
         </Text>

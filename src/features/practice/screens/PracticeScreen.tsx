@@ -1,4 +1,5 @@
 import {
+  FontScaleLimit,
   ListCard,
   Screen,
   ScrollBody,
@@ -21,7 +22,9 @@ export function PracticeScreen() {
       }
     >
       <ScrollBody>
-        <ProEntries />
+        <FontScaleLimit>
+          <ProEntries />
+        </FontScaleLimit>
         {bank.years.map(({ eraYear, exams }) => (
           <ListCard key={eraYear}>
             <Text role="heading" size="lg" isBold className="px-4 py-2.5">

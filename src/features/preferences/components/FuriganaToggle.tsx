@@ -22,7 +22,6 @@ export function FuriganaToggle() {
         <Text
           size="xs"
           isBold={isFuriganaOn}
-          maxFontSizeMultiplier={1.3}
           color={isFuriganaOn ? 'primary-foreground' : 'muted-foreground'}
         >
           ふりがな

@@ -24,7 +24,7 @@ export const SessionHeader = memo(({ position, total }: SessionHeaderProps) => {
         aria-label={`${total}問中${position}問目`}
         className="flex-1 gap-1"
       >
-        <Text size="sm" isBold maxFontSizeMultiplier={1.3}>
+        <Text size="sm" isBold>
           {`${position} / ${total}問`}
         </Text>
         <ProgressBar value={position} total={total} />

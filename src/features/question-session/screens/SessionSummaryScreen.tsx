@@ -27,15 +27,20 @@ function SummaryActions({ wrongQuestionIds }: { wrongQuestionIds: string[] }) {
     return <Button label="終了" onPress={navigation.goBack} />;
   }
   return (
-    <View className="flex-row gap-2">
-      <Button label="終了" variant="secondary" onPress={navigation.goBack} />
+    <View className="flex-row flex-wrap-reverse gap-2">
+      <Button
+        label="終了"
+        variant="secondary"
+        onPress={navigation.goBack}
+        className="grow"
+      />
       <Button
         label="間違えた問題を復習"
         icon={isPro ? undefined : Lock}
         onPress={() =>
           navigation.navigate('ReviewStart', { questionIds: wrongQuestionIds })
         }
-        className="flex-1"
+        className="max-w-full grow-[4]"
       />
     </View>
   );

@@ -5,6 +5,7 @@ import { useLocalDate } from '../../../shared/hooks/useLocalDate';
 import {
   Button,
   Card,
+  FontScaleLimit,
   MonthCalendar,
   Notice,
   Screen,
@@ -44,7 +45,6 @@ function DayOption({
         size="sm"
         isBold={isSelected}
         color={isSelected ? 'primary-foreground' : 'foreground'}
-        maxFontSizeMultiplier={1.3}
       >
         {dayOfMonth}
       </Text>
@@ -66,21 +66,23 @@ export function ExamDateScreen() {
             ? `${formatLongDate(upcomingDate)}に受検`
             : '受検する日を選んでください'}
         </Text>
-        <Card>
-          <MonthCalendar
-            initialDate={upcomingDate ?? today}
-            minDate={today}
-            renderDay={(date, dayOfMonth) => (
-              <DayOption
-                date={date}
-                dayOfMonth={dayOfMonth}
-                isSelected={date === upcomingDate}
-                isPast={date < today}
-                onPress={() => updatePreferences({ examDate: date })}
-              />
-            )}
-          />
-        </Card>
+        <FontScaleLimit>
+          <Card>
+            <MonthCalendar
+              initialDate={upcomingDate ?? today}
+              minDate={today}
+              renderDay={(date, dayOfMonth) => (
+                <DayOption
+                  date={date}
+                  dayOfMonth={dayOfMonth}
+                  isSelected={date === upcomingDate}
+                  isPast={date < today}
+                  onPress={() => updatePreferences({ examDate: date })}
+                />
+              )}
+            />
+          </Card>
+        </FontScaleLimit>
         <Notice message="残りの日数をホームに表示します。正式な日程は、公式の案内で確かめてください。" />
         {upcomingDate !== undefined && (
           <Button

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useVisualEffects } from '../../../../shared/context/visualEffects';
-import { Card, Text, usePalette } from '../../../../shared/ui';
+import { Card, FontScaleLimit, Text, usePalette } from '../../../../shared/ui';
 import { PRO_FEATURES, type ProFeature } from '../../domain/proFeatures';
 import { FEATURE_PREVIEWS } from './featurePreviews';
 
@@ -18,7 +18,9 @@ export const FeatureCard = memo(({ feature }: { feature: ProFeature }) => {
           画面イメージ
         </Text>
         <Card className="w-full max-w-96 gap-2">
-          <Preview />
+          <FontScaleLimit>
+            <Preview />
+          </FontScaleLimit>
         </Card>
       </View>
       <View className="gap-1 p-4">

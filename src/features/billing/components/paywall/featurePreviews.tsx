@@ -74,7 +74,7 @@ function MissionPreview() {
     <>
       <CompanionMessage
         expression="determined"
-        message="今日は法規を多めに入れたよ！"
+        message="今日は法規を鍛えよう！"
       />
       <ProgressBar value={6} total={10} />
     </>
@@ -97,7 +97,6 @@ function NumberRow({ first, filled }: { first: number; filled: number[] }) {
             <Text
               size="xs"
               isBold
-              maxFontSizeMultiplier={1.3}
               color={isFilled ? 'primary-foreground' : 'muted-foreground'}
             >
               {number}
@@ -115,7 +114,7 @@ function SimulatorPreview() {
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Icon glyph={Timer} color="foreground" />
         <Text isBold className="grow">
-          1:24:05
+          84:05
         </Text>
         <Tag label="専門土木 4/6" tone="accent" />
       </View>

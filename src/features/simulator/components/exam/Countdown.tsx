@@ -31,7 +31,7 @@ export function Countdown({ deadlineAt }: { deadlineAt: Timestamp }) {
       className="flex-1 flex-row items-center gap-1"
     >
       <Icon glyph={Timer} color={color} />
-      <Text size="lg" isBold color={color} maxFontSizeMultiplier={1.3}>
+      <Text isBold color={color}>
         {`${minutes}:${String(remainingSec % 60).padStart(2, '0')}`}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { Pressable, View } from 'react-native';
-import { Icon, Text } from '../../../../shared/ui';
+import { FontScaleLimit, Icon, Text } from '../../../../shared/ui';
 import type { QuestionResult, SectionResult } from '../../domain/scoreExam';
 import { SectionCounter } from './SectionCounter';
 
@@ -61,14 +61,15 @@ function GridCell({ result, isFlagged, onPress }: GridCellProps) {
         isAnswered ? ANSWERED_CLASSES : BLANK_CLASSES
       }`}
     >
-      <Text
-        size="sm"
-        isBold={isAnswered}
-        color={isAnswered ? 'primary-foreground' : 'foreground'}
-        maxFontSizeMultiplier={1.5}
-      >
-        {number}
-      </Text>
+      <FontScaleLimit>
+        <Text
+          size="sm"
+          isBold={isAnswered}
+          color={isAnswered ? 'primary-foreground' : 'foreground'}
+        >
+          {number}
+        </Text>
+      </FontScaleLimit>
       {isFlagged && (
         <View className="absolute -right-1 -top-1">
           <FlagMark />
