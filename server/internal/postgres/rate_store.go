@@ -2,11 +2,11 @@ package postgres
 
 import (
 	"context"
+	"errors"
 
 	"gorm.io/gorm"
 
 	"dobotore/server/internal/answerrate"
-	"dobotore/server/internal/slicex"
 )
 
 // The statements of the two busiest routes. The benchmark gives the same text to pgbench.
@@ -32,29 +32,14 @@ ON CONFLICT (question_id) DO UPDATE SET
     choice3_count = stored.choice3_count + excluded.choice3_count`
 
 	// GetRateSQL takes the question id.
-	GetRateSQL = selectCountersSQL + " WHERE question_id = ?"
-
-	selectCountersSQL = `
-SELECT question_id, correct_count, choice0_count, choice1_count, choice2_count, choice3_count
-FROM answer_rate.counters`
+	GetRateSQL = "SELECT " + counterColumns + " FROM answer_rate.counters WHERE question_id = ?"
 )
 
-type counterRow struct {
-	QuestionID   string
-	CorrectCount int64
-	Choice0Count int64
-	Choice1Count int64
-	Choice2Count int64
-	Choice3Count int64
-}
-
-func (r counterRow) toRate() answerrate.Rate {
-	return answerrate.Rate{
-		QuestionID:   r.QuestionID,
-		CorrectCount: r.CorrectCount,
-		ChoiceCounts: [4]int64{r.Choice0Count, r.Choice1Count, r.Choice2Count, r.Choice3Count},
-	}
-}
+const (
+	counterColumns = "question_id, correct_count, choice0_count, choice1_count, choice2_count, choice3_count"
+	listRatesSQL   = "SELECT " + counterColumns + " FROM answer_rate.counters ORDER BY question_id"
+	resetRateSQL   = "DELETE FROM answer_rate.counters WHERE question_id = ? RETURNING " + counterColumns
+)
 
 // RateStore holds the anonymous answer counters.
 type RateStore struct{ database *Database }
@@ -72,28 +57,43 @@ func (s *RateStore) CountAnswer(ctx context.Context, answer answerrate.Contribut
 
 // GetRate returns the counters of questionID, which are zero if it has no answers.
 func (s *RateStore) GetRate(ctx context.Context, questionID string) (answerrate.Rate, error) {
-	row := counterRow{QuestionID: questionID}
-	err := s.database.runOperation(ctx, "get rate", func(db *gorm.DB) error {
-		return db.Raw(GetRateSQL, questionID).Find(&row).Error
-	})
-	return row.toRate(), err
+	return s.queryRate(ctx, "get rate", GetRateSQL, questionID)
 }
 
 // ListRates returns the rates of all answered questions, ordered by question id.
 func (s *RateStore) ListRates(ctx context.Context) ([]answerrate.Rate, error) {
-	var rows []counterRow
-	err := s.database.runOperation(ctx, "list rates", func(db *gorm.DB) error {
-		return db.Raw(selectCountersSQL + " ORDER BY question_id").Find(&rows).Error
-	})
-	return slicex.Map(rows, counterRow.toRate), err
+	return s.queryRates(ctx, "list rates", listRatesSQL)
 }
 
 // ResetRate sets the counters of questionID to zero and returns their previous values. The hashes
 // stay, because nothing links them to a question.
 func (s *RateStore) ResetRate(ctx context.Context, questionID string) (answerrate.Rate, error) {
-	row := counterRow{QuestionID: questionID}
-	err := s.database.runOperation(ctx, "reset rate", func(db *gorm.DB) error {
-		return db.Raw("DELETE FROM answer_rate.counters WHERE question_id = ? RETURNING *", questionID).Find(&row).Error
+	return s.queryRate(ctx, "reset rate", resetRateSQL, questionID)
+}
+
+func (s *RateStore) queryRate(ctx context.Context, name, statement, questionID string) (answerrate.Rate, error) {
+	rates, err := s.queryRates(ctx, name, statement, questionID)
+	if err != nil || len(rates) == 0 {
+		return answerrate.Rate{QuestionID: questionID}, err
+	}
+	return rates[0], nil
+}
+
+// queryRates scans counterColumns itself, since GORM's reflection is slow for a list of every question.
+func (s *RateStore) queryRates(ctx context.Context, name, statement string, arguments ...any) ([]answerrate.Rate, error) {
+	var rates []answerrate.Rate
+	err := s.database.runOperation(ctx, name, func(db *gorm.DB) error {
+		rows, err := db.Raw(statement, arguments...).Rows()
+		if err != nil {
+			return err
+		}
+		var rate answerrate.Rate
+		choices := &rate.ChoiceCounts
+		for err == nil && rows.Next() {
+			err = rows.Scan(&rate.QuestionID, &rate.CorrectCount, &choices[0], &choices[1], &choices[2], &choices[3])
+			rates = append(rates, rate)
+		}
+		return errors.Join(err, rows.Err(), rows.Close())
 	})
-	return row.toRate(), err
+	return rates, err
 }
