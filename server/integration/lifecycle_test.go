@@ -20,7 +20,7 @@ import (
 	"dobotore/server/internal/app"
 )
 
-const forgetLastMigrationSQL = "DELETE FROM goose_db_version WHERE version_id = (SELECT max(version_id) FROM goose_db_version)"
+const deleteLastVersionSQL = "DELETE FROM goose_db_version WHERE version_id = (SELECT max(version_id) FROM goose_db_version)"
 
 var listenAddressPattern = regexp.MustCompile(`"listen_address":"([^"]+)"`)
 
@@ -71,7 +71,7 @@ func TestReadinessFailsOnAnOlderSchema(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 
-	server.database.executeSQL(forgetLastMigrationSQL)
+	server.database.executeSQL(deleteLastVersionSQL)
 
 	server.newAnonymousClient().sendRequest(http.MethodGet, "/readyz", nil).requireStatus(http.StatusServiceUnavailable)
 }

@@ -81,7 +81,7 @@ func (c client) sendRequest(method, path string, body any) response {
 	return result
 }
 
-// tryRequest is sendRequest for other goroutines than the test's.
+// tryRequest is sendRequest for goroutines other than the test's.
 func (c client) tryRequest(method, path string, body any) (response, error) {
 	request, err := http.NewRequest(method, c.baseURL+path, bytes.NewReader(encodeBody(body)))
 	if err != nil {

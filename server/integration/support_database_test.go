@@ -1,6 +1,7 @@
 package integration
 
 import (
+	"context"
 	"log/slog"
 	"testing"
 
@@ -35,11 +36,19 @@ func createMigratedDatabase(t *testing.T) testDatabase {
 	return database
 }
 
-// queryStrings returns the only column of each row.
-func (d testDatabase) queryStrings(statement string) []string {
+// openConnection returns a connection that is closed by the end of the test.
+func (d testDatabase) openConnection() *pgx.Conn {
 	d.t.Helper()
 	connection, err := pgx.Connect(d.t.Context(), d.settings.URL)
 	require.NoError(d.t, err)
+	d.t.Cleanup(func() { assert.NoError(d.t, connection.Close(context.Background())) })
+	return connection
+}
+
+// queryStrings returns the only column of each row.
+func (d testDatabase) queryStrings(statement string) []string {
+	d.t.Helper()
+	connection := d.openConnection()
 	defer func() { assert.NoError(d.t, connection.Close(d.t.Context())) }()
 	rows, err := connection.Query(d.t.Context(), statement)
 	require.NoError(d.t, err)

@@ -1,6 +1,7 @@
 package integration
 
 import (
+	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
@@ -76,6 +77,32 @@ func TestCursorMissesNoRecordOfConcurrentWriters(t *testing.T) {
 
 	require.NoError(t, writers.Wait())
 	assert.Equal(t, sortAnswerIDs(answers), sortAnswerIDs(pulled))
+}
+
+func TestPullReadsTheCursorAndTheRecordsFromOneSnapshot(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	user := server.newUserClient("user")
+	user.pushRecords(buildRecordOfEachKind()...)
+	expected := user.pullPage("")
+	writer := server.database.openConnection()
+	_, err := writer.Exec(t.Context(), "BEGIN; LOCK study.sessions; DELETE FROM study.sessions")
+	require.NoError(t, err)
+	var result response
+	var pull errgroup.Group
+	pull.Go(func() (err error) {
+		result, err = user.tryRequest(http.MethodGet, "/v1/sync", nil)
+		return err
+	})
+	waitUntil(t, "the pull waits for the lock", func() bool {
+		return len(server.database.queryStrings(
+			"SELECT query FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")) > 0
+	})
+
+	_, err = writer.Exec(t.Context(), "COMMIT")
+
+	require.NoError(t, errors.Join(err, pull.Wait()))
+	assert.Equal(t, expected, decodeResponse[api.SyncPullResponse](result, http.StatusOK))
 }
 
 func TestPagesHoldEveryRecordExactlyOnce(t *testing.T) {

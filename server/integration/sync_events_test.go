@@ -7,7 +7,6 @@ import (
 	"testing"
 
 	"github.com/gorilla/websocket"
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -59,10 +58,8 @@ func TestPushThatStoresNothingSendsNoNotification(t *testing.T) {
 	user, records := server.newUserClient("user"), buildRecordOfEachKind()
 	ctx, cancel := context.WithTimeout(t.Context(), waitTimeout)
 	defer cancel()
-	listener, err := pgx.Connect(ctx, server.database.settings.URL)
-	require.NoError(t, err)
-	defer func() { assert.NoError(t, listener.Close(ctx)) }()
-	_, err = listener.Exec(ctx, "LISTEN study_changes")
+	listener := server.database.openConnection()
+	_, err := listener.Exec(ctx, "LISTEN study_changes")
 	require.NoError(t, err)
 	user.pushRecords(records...)
 	_, err = listener.WaitForNotification(ctx)
@@ -92,7 +89,6 @@ func TestEventsResumeAfterADatabaseOutage(t *testing.T) {
 
 func TestInvalidFirstMessageClosesTheEventStream(t *testing.T) {
 	t.Parallel()
-	server := startServer(t)
 	cases := map[string]struct {
 		message      any
 		expectedCode int
@@ -104,8 +100,7 @@ func TestInvalidFirstMessageClosesTheEventStream(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			server.t = t
-			stream := server.openEventStream(nil)
+			stream := startServer(t).openEventStream(nil)
 
 			stream.sendMessage(testCase.message)
 
@@ -124,7 +119,7 @@ func TestProviderOutageClosesTheEventStreamWith1013(t *testing.T) {
 	stream.requireClose(websocket.CloseTryAgainLater)
 }
 
-func TestUsers21stEventStreamIsClosedWith4429(t *testing.T) {
+func TestEventStreamOverTheUserLimitIsClosedWith4429(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	for range 20 {
