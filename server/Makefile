@@ -1,4 +1,4 @@
-.PHONY: generate check-generated lint test bench
+.PHONY: generate check-generated lint test bench fuzz fault-check
 
 generate:
 	go generate ./...
@@ -18,3 +18,10 @@ test:
 
 bench:
 	go run ./dev/bench $(BENCH_FLAGS)
+
+fuzz:
+	go test -run='^$$' -fuzz=FuzzParseCursor -fuzztime=15s ./internal/study
+	go test -run='^$$' -fuzz=FuzzCursorRoundTrip -fuzztime=5s ./internal/study
+
+fault-check:
+	go run ./dev/bench -faults $(BENCH_FLAGS)
