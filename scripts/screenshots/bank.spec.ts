@@ -17,6 +17,9 @@ for (const exam of catalog as Exam[]) {
     for (const question of exam.questions) {
       await app.answerQuestion(1);
       expect.soft(await listLayoutFaults(page), question.id).toEqual([]);
+      expect
+        .soft(await app.getText(/横にスクロール/).count(), question.id)
+        .toBe(0);
       await app.goToNext();
     }
   });

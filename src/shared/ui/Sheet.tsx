@@ -55,7 +55,7 @@ export function Sheet({
             {children}
           </ScrollView>
           {footer && (
-            <View className="gap-2 px-5 pb-3">
+            <View className="gap-2 border-t border-border px-5 py-3">
               <FontScaleLimit>{footer}</FontScaleLimit>
             </View>
           )}

@@ -78,7 +78,7 @@ function SampleCard() {
           今受けたら、何点取れる？
         </Text>
         <Text size="sm" color="muted-foreground" className="text-center">
-          これまでの解答から、すぐに分析できます。
+          これまでの解答から分析します。
         </Text>
         <Button
           label="Proの内容を見る"

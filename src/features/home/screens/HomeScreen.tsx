@@ -50,7 +50,7 @@ export function HomeScreen({ signInPrompt }: { signInPrompt: ReactNode }) {
               <MenuRow
                 icon={BookOpen}
                 label={`${formatExamName(nextExam)}を解く`}
-                description="まだ解いていない問題があります"
+                description="未解答の問題があります"
                 onPress={() =>
                   navigation.navigate('SessionSetup', { examId: nextExam.id })
                 }

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Text } from '../../../shared/ui';
 import { stripMarkup } from '../domain/markup/parseMarkup';
 import type { StemTable } from '../domain/Question';
 import { RichText } from './rich-text/RichText';
+
+// Ignores the rounding of sizes to physical pixels.
+const LAYOUT_TOLERANCE = 1;
 
 // Moving a trailing unit such as （m） to a second line keeps the column narrow.
 function breakBeforeUnit(header: string): string {
@@ -13,9 +17,8 @@ function breakBeforeUnit(header: string): string {
 function useRowHeights() {
   const [rowHeights, setRowHeights] = useState<Record<number, number>>({});
   const growRow = (rowIndex: number, height: number) =>
-    // The tolerance ignores the rounding of heights to physical pixels.
     setRowHeights(heights =>
-      height > (heights[rowIndex] ?? 0) + 1
+      height > (heights[rowIndex] ?? 0) + LAYOUT_TOLERANCE
         ? { ...heights, [rowIndex]: height }
         : heights,
     );
@@ -25,6 +28,8 @@ function useRowHeights() {
 /** Laid out by column, so each takes its widest cell's width and no value wraps. A wide table scrolls sideways. */
 export function DataTable({ table }: { table: StemTable }) {
   const [rowHeights, growRow] = useRowHeights();
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const rows = [table.headers.map(breakBeforeUnit), ...table.rows];
   const description = table.rows
     .map(row =>
@@ -43,6 +48,8 @@ export function DataTable({ table }: { table: StemTable }) {
         aria-hidden
         horizontal
         persistentScrollbar
+        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={width => setContentWidth(width)}
         contentContainerClassName="grow"
       >
         {table.headers.map((header, columnIndex) => (
@@ -69,6 +76,15 @@ export function DataTable({ table }: { table: StemTable }) {
           </View>
         ))}
       </ScrollView>
+      {contentWidth > viewportWidth + LAYOUT_TOLERANCE && (
+        <Text
+          size="xs"
+          color="muted-foreground"
+          className="bg-muted px-2 py-1 text-right"
+        >
+          表は横にスクロールできます
+        </Text>
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ const TAB_TEXTS = {
   },
   saved: {
     hint: '左にスワイプするとリストから外れます。',
-    emptyMessage: '解説の画面で「保存」を押すと、ここに並びます。',
+    emptyMessage: '解説の画面で「保存」した問題が並びます。',
   },
 };
 

@@ -34,12 +34,12 @@ const RULES = [
   {
     icon: Timer,
     label: '時間は止まりません',
-    description: 'アプリを閉じても進み、時間切れで自動提出',
+    description: '閉じても進み、時間切れで自動提出',
   },
   {
     icon: ListChecks,
     label: '選択問題は決まった数だけ',
-    description: '超えたときは、先に解答した分だけ採点',
+    description: '超えたら、先に解いた分だけ採点',
   },
   {
     icon: LayoutGrid,
