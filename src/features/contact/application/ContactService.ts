@@ -52,15 +52,14 @@ export class ContactService {
 
   /** Sends a validated form, then clears the draft. */
   async sendForm(form: ContactForm): Promise<void> {
-    const { unconfirmed } = this.store.getState();
-    const id =
-      unconfirmed && isSameForm(unconfirmed.form, form)
-        ? unconfirmed.id
-        : this.device.idGenerator.createRandomId();
-    await this.store.updateState(state => ({
-      ...state,
-      unconfirmed: { id, form },
-    }));
+    let id = this.device.idGenerator.createRandomId();
+    // Updates run one at a time, so the second send of a double tap finds the id of the first.
+    await this.store.updateState(state => {
+      if (state.unconfirmed && isSameForm(state.unconfirmed.form, form)) {
+        id = state.unconfirmed.id;
+      }
+      return { ...state, unconfirmed: { id, form } };
+    });
     await this.api.sendMessage({
       id,
       category: form.category,

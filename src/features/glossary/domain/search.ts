@@ -32,6 +32,9 @@ export function searchEntries(
   query: string,
 ): GlossaryTerm[] {
   const queryKey = createSearchKey(query);
+  if (queryKey === '') {
+    return [];
+  }
   const matchers: ((entry: SearchEntry) => boolean)[] = [
     ({ keys }) => keys.includes(queryKey),
     ({ keys }) => keys.some(key => key.startsWith(queryKey)),

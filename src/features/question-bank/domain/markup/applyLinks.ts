@@ -8,8 +8,8 @@ export function applyLinks(
   const boundaries = [
     ...new Set(links.flatMap(link => [link.start, link.end])),
   ];
-  const findLink = (offset: number) =>
-    links.find(link => link.start <= offset && offset < link.end);
+  const findOverlappingLink = (start: number, end: number) =>
+    links.find(link => link.start < end && start < link.end);
 
   let spanEnd = 0;
   return spans.flatMap((span): Span[] => {
@@ -19,7 +19,7 @@ export function applyLinks(
       return [span];
     }
     if (!isSplittable(span)) {
-      return [{ ...span, link: findLink(spanStart) }];
+      return [{ ...span, link: findOverlappingLink(spanStart, spanEnd) }];
     }
     const starts = [
       spanStart,
@@ -31,7 +31,7 @@ export function applyLinks(
         start - spanStart,
         (starts[index + 1] ?? spanEnd) - spanStart,
       ),
-      link: findLink(start),
+      link: findOverlappingLink(start, start + 1),
     }));
   });
 }
