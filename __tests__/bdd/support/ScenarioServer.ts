@@ -75,9 +75,9 @@ export class ScenarioServer {
   /** The first page of the user's private database. */
   async pullRecords(): Promise<ApiSchemas['SyncPullResponse']> {
     const { authorizationClient } = this.backend.createAuthAdapters(USER_NAME);
-    const { accessToken } = await authorizationClient.authorizeUser();
+    const tokens = await authorizationClient.authorizeUser();
     const { data } = await axios.get(`${this.backend.apiUrl}/v1/sync`, {
-      headers: { Authorization: `Bearer ${accessToken}` },
+      headers: { Authorization: `Bearer ${tokens?.accessToken}` },
     });
     return data;
   }
