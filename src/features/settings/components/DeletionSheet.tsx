@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { Button, Notice, Sheet, Text } from '../../../shared/ui';
 import { useStudyDataDeletion } from '../hooks/useStudyDataDeletion';
 
@@ -26,11 +27,11 @@ export function DeletionSheet({
       await onDeleted();
       onClose();
     });
+  useAnnouncement(failureMessage);
   return (
     <Sheet
       title={title}
-      // A deletion in progress cannot be cancelled, and its result must be seen.
-      onClose={isDeleting ? () => undefined : onClose}
+      onClose={onClose}
       footer={
         <>
           <Button
@@ -50,7 +51,7 @@ export function DeletionSheet({
       }
     >
       {failureMessage !== undefined && (
-        <View accessible role="alert" aria-live="assertive">
+        <View accessible role="alert">
           <Notice tone="warning" icon={CircleAlert} message={failureMessage} />
         </View>
       )}

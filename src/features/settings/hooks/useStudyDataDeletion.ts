@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useToast } from '../../../shared/ui';
 import { useContribution } from '../../contribution';
 import {
   getSyncFailure,
@@ -26,12 +27,15 @@ export function useStudyDataDeletion(onDeleted: () => void | Promise<void>) {
   const sync = useSync();
   const status = useSyncStatus();
   const contribution = useContribution();
+  const { showError } = useToast();
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => {
       await sync.deleteStudyData();
       await contribution.clearQueue();
       await onDeleted();
     },
+    // The user may have closed the sheet that shows `failureMessage`.
+    onError: () => showError('削除を完了できませんでした。'),
   });
   const isBlocked = status === 'signedOut' || status === 'offline';
   const failure = isBlocked ? status : error && getSyncFailure(error);
