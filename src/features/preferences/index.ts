@@ -4,5 +4,6 @@ export { TEXT_SIZE_LABELS, type TextSize } from './domain/Preferences';
 export {
   PreferencesProvider,
   usePreferences,
+  useUpcomingExamDate,
   useUpdatePreferences,
 } from './hooks/usePreferences';

@@ -7,7 +7,7 @@ import {
   listFieldProgress,
   useQuestionStates,
 } from '../../study-records';
-import { predictScore } from '../domain/predictScore';
+import { listFirstAnswers, predictScore } from '../domain/predictScore';
 import { listTrendPoints } from '../domain/studyLog';
 import { useStudyLog } from '../hooks/useStudyLog';
 import { FieldAccuracyCard } from './FieldAccuracyCard';
@@ -60,7 +60,7 @@ export function AnalysisReport() {
       <PredictionCard
         paper={newestPaper}
         prediction={prediction}
-        answeredCount={answeredCount}
+        answeredCount={listFirstAnswers(questions, states).length}
       />
       <FieldAccuracyCard fields={fields} />
       <WeakFieldsCard fields={fields} />

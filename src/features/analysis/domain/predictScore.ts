@@ -35,6 +35,16 @@ export interface Prediction {
   sectionPlans: SectionPlan[];
 }
 
+export function listFirstAnswers(
+  questions: readonly QuestionSummary[],
+  states: QuestionStates,
+) {
+  return questions.flatMap(({ id, topic }) => {
+    const isCorrect = states.get(id)?.isFirstAnswerCorrect;
+    return isCorrect === undefined ? [] : { topic, points: isCorrect ? 1 : 0 };
+  });
+}
+
 function planSection(
   section: PaperSection,
   estimateTopic: (topic: Topic) => TopicEstimate,
@@ -67,10 +77,7 @@ export function predictScore(
   questions: readonly QuestionSummary[],
   states: QuestionStates,
 ): Prediction | undefined {
-  const firstAnswers = questions.flatMap(({ id, topic }) => {
-    const isCorrect = states.get(id)?.isFirstAnswerCorrect;
-    return isCorrect === undefined ? [] : { topic, points: isCorrect ? 1 : 0 };
-  });
+  const firstAnswers = listFirstAnswers(questions, states);
   if (firstAnswers.length < MIN_PREDICTION_QUESTION_COUNT) {
     return undefined;
   }

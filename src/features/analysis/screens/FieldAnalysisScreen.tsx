@@ -46,7 +46,7 @@ export function FieldAnalysisScreen({
     >
       <ScrollBody>
         <Card>
-          <ProgressOverview progress={progress} color={FIELD_COLORS[field]} />
+          <ProgressOverview progress={progress} field={field} />
         </Card>
         <Card>
           <CardTitle icon={ChartBar} title="テーマ別の正答率" />

@@ -1,4 +1,6 @@
 import { createServiceContext } from '../../../shared/context/createServiceContext';
+import type { LocalDate } from '../../../shared/domain/time';
+import { useLocalDate } from '../../../shared/hooks/useLocalDate';
 import { useStore } from '../../../shared/hooks/useStore';
 import { useToast } from '../../../shared/ui';
 import type { PreferenceStore } from '../application/openPreferenceStore';
@@ -23,4 +25,11 @@ export function useUpdatePreferences(): (
       .updateState(preferences => ({ ...preferences, ...changes }))
       .catch(showWriteError);
   };
+}
+
+/** Undefined when no exam date is set, or it has passed. */
+export function useUpcomingExamDate(): LocalDate | undefined {
+  const { examDate } = usePreferences();
+  const today = useLocalDate();
+  return examDate !== undefined && examDate >= today ? examDate : undefined;
 }

@@ -55,7 +55,9 @@ function applyAnswer(
     correctCount: state.correctCount + (answer.correct ? 1 : 0),
     lastCorrect: answer.correct,
     updatedAt: getLaterTimestamp(state.updatedAt, answer.answeredAt),
-    isFirstAnswerCorrect: state.isFirstAnswerCorrect ?? answer.correct,
+    isFirstAnswerCorrect:
+      state.isFirstAnswerCorrect ??
+      (answer.chosenIndex === null ? undefined : answer.correct),
     lastAnsweredAt: answer.answeredAt,
     lastMissionAnsweredAt:
       answer.mode === 'mission'

@@ -36,6 +36,7 @@ export interface QuestionState {
 
 /** QuestionState plus values derived from the answer log, which are stored but not synced. */
 export interface LocalQuestionState extends QuestionState {
+  /** A blank in the simulator is not a first answer. */
   isFirstAnswerCorrect?: boolean;
   lastAnsweredAt?: Timestamp;
   lastMissionAnsweredAt?: Timestamp;

@@ -21,6 +21,8 @@ export interface Progress {
   attempts: number;
   /** `correctCount` of `answeredCount`; undefined before the first answer. */
   accuracyPercent: number | undefined;
+  /** The correct share of `attempts`; undefined before the first answer. */
+  cumulativePercent: number | undefined;
 }
 
 export interface FieldProgress extends Progress {
@@ -48,12 +50,14 @@ export function getProgress(
   let answeredCount = 0;
   let correctCount = 0;
   let attempts = 0;
+  let correctAttempts = 0;
   for (const question of questions) {
     const state = states.get(question.id);
     if (state && state.attempts > 0) {
       answeredCount += 1;
       correctCount += state.lastCorrect ? 1 : 0;
       attempts += state.attempts;
+      correctAttempts += state.correctCount;
     }
   }
   return {
@@ -62,6 +66,7 @@ export function getProgress(
     correctCount,
     attempts,
     accuracyPercent: getPercent(correctCount, answeredCount),
+    cumulativePercent: getPercent(correctAttempts, attempts),
   };
 }
 

@@ -130,3 +130,14 @@ describe('replayAnswers', () => {
     );
   });
 });
+
+describe('the first answer', () => {
+  it('is not a blank in the simulator', () => {
+    const state = appendAnswers(INITIAL_STATE, [
+      createAnswerRecord({ id: 'answer-1', chosenIndex: null, correct: false }),
+      createAnswerRecord({ id: 'answer-2', correct: true }),
+    ]);
+
+    expect(state.isFirstAnswerCorrect).toBe(true);
+  });
+});

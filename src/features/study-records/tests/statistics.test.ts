@@ -26,6 +26,14 @@ describe('getProgress', () => {
       accuracyPercent: undefined,
     });
   });
+
+  it('takes the cumulative accuracy from every attempt', () => {
+    const states = createQuestionStates({
+      'R8-2-001': { attempts: 4, correctCount: 1, lastCorrect: true },
+    });
+
+    expect(getProgress(bank.questions, states).cumulativePercent).toBe(25);
+  });
 });
 
 describe('listFieldProgress', () => {
@@ -58,6 +66,7 @@ describe('rankWeakFields', () => {
       answeredCount: 4,
       correctCount,
       attempts,
+      cumulativePercent: undefined,
       accuracyPercent: correctCount * 25,
     };
   }

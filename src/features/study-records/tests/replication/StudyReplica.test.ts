@@ -108,7 +108,7 @@ test('the echo of an upload leaves the question states untouched', async () => {
   const studyRecords = await openStudyRecords(createTestDevice());
   const { replica, snapshots } = studyRecords;
   await answerQuestions(studyRecords, { [QUESTION_ID]: false });
-  const batch = await replica.readDirtyBatch(500);
+  const [batch] = await replica.readDirtyBatches(500, 1);
   await replica.acknowledgeBatch(batch);
   const { questionStates } = snapshots.getState();
 
@@ -127,7 +127,8 @@ test('an answer to a question outside the bank is kept for upload but not listed
   await replica.markAllDirty();
 
   expect(await studyRecords.listAnswers()).toEqual([]);
-  expect((await replica.readDirtyBatch(500)).records).toMatchObject({
+  const [batch] = await replica.readDirtyBatches(500, 1);
+  expect(batch.records).toMatchObject({
     answerRecords,
   });
 });
