@@ -10,12 +10,12 @@ import {
 
 const BEHAVIORS: StoreBehavior[] = ['success', 'cancel', 'error', 'pending'];
 
-/** Controls the fake store. It sits above the app and covers none of it. */
+/** Controls the fake store. It sits below the app and covers none of it. */
 export function BillingPanel({ billing }: { billing: FakeBilling }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { behavior, purchase } = useStore(billing.state);
   return (
-    <View id="billing-panel" className="border-b border-border bg-muted px-3">
+    <View id="billing-panel" className="border-t border-border bg-muted px-3">
       <Pressable
         role="button"
         aria-expanded={isExpanded}

@@ -19,10 +19,10 @@ function DevLayout({ dependenciesPromise }: DevAppProps) {
   return (
     <View
       className="flex-1 bg-muted"
-      style={{ paddingTop: initialWindowMetrics?.insets.top }}
+      style={{ paddingBottom: initialWindowMetrics?.insets.bottom }}
     >
-      <BillingPanel billing={dependencies.billingService} />
       <App dependencies={dependencies} />
+      <BillingPanel billing={dependencies.billingService} />
     </View>
   );
 }

@@ -50,6 +50,9 @@ const PRO_SCREENS = {
   FieldAnalysis: requirePro('analysis', FieldAnalysisScreen),
 };
 
+// On iOS 26 a sideways swipe anywhere goes back, which would close the question.
+const QUESTION_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** No route is a native modal, because one would cover the toast. */
 export function RootStack() {
   return (
@@ -57,7 +60,11 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
 
       <Stack.Screen name="SessionSetup" component={SessionSetupScreen} />
-      <Stack.Screen name="QuestionSession" component={QuestionSessionScreen} />
+      <Stack.Screen
+        name="QuestionSession"
+        component={QuestionSessionScreen}
+        options={QUESTION_OPTIONS}
+      />
       <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
       <Stack.Screen name="QuestionDetail" component={QuestionDetailScreen} />
 
@@ -72,7 +79,11 @@ export function RootStack() {
         name="SimulatorInstructions"
         component={PRO_SCREENS.Instructions}
       />
-      <Stack.Screen name="SimulatorExam" component={PRO_SCREENS.Exam} />
+      <Stack.Screen
+        name="SimulatorExam"
+        component={PRO_SCREENS.Exam}
+        options={QUESTION_OPTIONS}
+      />
       <Stack.Screen name="SimulatorResult" component={PRO_SCREENS.Result} />
       <Stack.Screen
         name="FieldAnalysis"

@@ -37,12 +37,12 @@ export function EmptyState({
 export function LoadingState() {
   const palette = usePalette();
   return (
-    <View className="grow items-center justify-center p-6">
-      <ActivityIndicator
-        aria-label="読み込み中"
-        size="large"
-        color={palette.primary}
-      />
+    <View
+      accessible
+      aria-label="読み込み中"
+      className="grow items-center justify-center p-6"
+    >
+      <ActivityIndicator size="large" color={palette.primary} />
     </View>
   );
 }

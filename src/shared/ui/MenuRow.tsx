@@ -74,7 +74,9 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps) {
     >
       <RowLabel {...labelProps} />
       <Switch
-        aria-label={labelProps.label}
+        // Switch does not map aria-label.
+        accessibilityLabel={labelProps.label}
+        className="self-center"
         value={isOn}
         onValueChange={onChange}
         thumbColor={PALETTES.light.card}

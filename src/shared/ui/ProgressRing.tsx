@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Svg, { Circle, Text as SvgText } from 'react-native-svg';
 import { formatPercent } from '../domain/formatting';
 import { FONT_FAMILIES } from './theme/fonts';
@@ -57,6 +57,8 @@ export function ProgressRing({
           textAnchor="middle"
           fontSize={26}
           fontFamily={FONT_FAMILIES.bold}
+          // On iOS, SVG text selects the face by weight and not by name.
+          fontWeight={Platform.select({ ios: 'bold' })}
           fill={palette.foreground}
         >
           {formatPercent(percent)}

@@ -64,8 +64,13 @@ export function Screen({
 
 /** A `Screen` that stays above the keyboard. Edge-to-edge Android does not resize the window. */
 export function KeyboardAvoidingScreen(props: PropsWithChildren<ScreenProps>) {
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      className="flex-1"
+    >
       <Screen {...props} />
     </KeyboardAvoidingView>
   );

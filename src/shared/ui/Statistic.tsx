@@ -13,12 +13,14 @@ export function Statistic({ label, value, unit = '' }: StatisticProps) {
       <Text size="xs" color="muted-foreground">
         {label}
       </Text>
-      <Text size="2xl" isBold>
-        {value}
-        <Text size="sm" color="muted-foreground">
+      <View className="flex-row items-baseline">
+        <Text size="2xl" isBold>
+          {value}
+        </Text>
+        <Text size="sm" color="muted-foreground" className="shrink">
           {unit}
         </Text>
-      </Text>
+      </View>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Section } from './Section';
 import { Text } from './Text';
 import { usePalette } from './theme/usePalette';
@@ -19,6 +20,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const palette = usePalette();
+  useAnnouncement(errorMessage);
   return (
     <Section title={label}>
       <TextInput
@@ -32,7 +34,7 @@ export function TextField({
       />
       <View className="px-1">
         {errorMessage !== undefined && (
-          <Text role="alert" aria-live="polite" size="sm" color="destructive">
+          <Text role="alert" size="sm" color="destructive">
             {errorMessage}
           </Text>
         )}

@@ -32,11 +32,7 @@ export function ProStatusCard() {
         <MenuRow
           icon={Crown}
           label={PLAN_LABELS.none}
-          description={
-            kind === 'monthly'
-              ? '月額プランは終了しました。記録は残っています'
-              : 'Proでできることを見る'
-          }
+          description="Proでできることを見る"
           onPress={openPaywall}
         />
       </ListCard>

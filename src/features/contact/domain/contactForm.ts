@@ -10,7 +10,7 @@ const ADDRESS_PATTERN = /^[!-?A-~]+@[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)+$/;
 type Category = ApiSchemas['ContactCategory'];
 
 export const CATEGORY_OPTIONS: { value: Category; label: string }[] = [
-  { value: 'question', label: '問題・解説' },
+  { value: 'question', label: '問題' },
   { value: 'bug', label: '不具合' },
   { value: 'billing', label: '購入' },
   { value: 'other', label: 'その他' },

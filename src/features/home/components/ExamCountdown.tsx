@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { ListCard, MenuRow } from '../../../shared/ui';
 
 function describeExamDate(examDate: LocalDate | undefined, today: LocalDate) {
-  if (examDate === undefined || examDate < today) {
+  if (examDate === undefined) {
     return {
       label: '試験日を設定する',
       description: '残りの日数をここに表示します',

@@ -11,7 +11,7 @@ import {
   TabHeader,
 } from '../../../shared/ui';
 import { MissionBanner } from '../../mission';
-import { usePreferences } from '../../preferences';
+import { useUpcomingExamDate } from '../../preferences';
 import { formatExamName } from '../../question-bank';
 import { ResumeCard } from '../../study-records';
 import { ExamCountdown } from '../components/ExamCountdown';
@@ -20,7 +20,7 @@ import { useHome } from '../hooks/useHome';
 
 export function HomeScreen({ signInPrompt }: { signInPrompt: ReactNode }) {
   const navigation = useAppNavigation();
-  const { examDate } = usePreferences();
+  const examDate = useUpcomingExamDate();
   const { isEmpty, progress, fields, unfinishedSession, nextExam } = useHome();
   return (
     <Screen

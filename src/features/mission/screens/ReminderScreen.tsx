@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import {
   Card,
   Chip,
@@ -30,6 +31,7 @@ const PRESETS = [
 export function ReminderScreen() {
   const { settings, setEnabled, setTime } = useReminderSettings();
   const formattedTime = formatReminderTime(settings);
+  useAnnouncement(formattedTime);
   return (
     <Screen header={<StackHeader title="リマインダー" />}>
       <ScrollBody>
@@ -48,12 +50,7 @@ export function ReminderScreen() {
               label={`${STEP_MINUTES}分早くする`}
               onPress={() => setTime(addMinutes(settings, -STEP_MINUTES))}
             />
-            <Text
-              aria-live="polite"
-              size="2xl"
-              isBold
-              className="flex-1 text-center"
-            >
+            <Text size="2xl" isBold className="flex-1 text-center">
               {formattedTime}
             </Text>
             <IconButton

@@ -8,11 +8,11 @@ import { getProgress, useQuestionStates } from '../../study-records';
 
 export function SittingRow({ exam }: { exam: Exam }) {
   const navigation = useAppNavigation();
-  const { answeredCount, questionCount, accuracyPercent } = getProgress(
+  const { answeredCount, questionCount, cumulativePercent } = getProgress(
     exam.questions,
     useQuestionStates(),
   );
-  const accuracy = `正答率 ${formatPercent(accuracyPercent)}`;
+  const accuracy = `正答率 ${formatPercent(cumulativePercent)}`;
   return (
     <Pressable
       role="button"

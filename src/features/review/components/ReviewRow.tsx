@@ -8,11 +8,18 @@ import {
   useQuestionBank,
 } from '../../question-bank';
 import {
+  getAnswerStatus,
   REVIEW_STREAK_TARGET,
   type LocalQuestionState,
 } from '../../study-records';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'リストから外す' }];
+
+const ANSWER_STATUS_LABELS = {
+  unanswered: '未解答',
+  correct: '前回は正解',
+  wrong: '前回は不正解',
+};
 
 function renderRemoveAction() {
   return (
@@ -28,6 +35,13 @@ function renderRemoveAction() {
   );
 }
 
+/** A saved question that is not being reviewed has no streak, and shows its latest result. */
+function formatStatus(state: LocalQuestionState): string {
+  return state.inReview || state.reviewStreak > 0
+    ? `連続正解 ${state.reviewStreak}/${REVIEW_STREAK_TARGET}`
+    : ANSWER_STATUS_LABELS[getAnswerStatus(state)];
+}
+
 interface ReviewRowProps {
   state: LocalQuestionState;
   onPress: () => void;
@@ -36,7 +50,7 @@ interface ReviewRowProps {
 
 export function ReviewRow({ state, onPress, onRemove }: ReviewRowProps) {
   const { topic } = useQuestionBank().getSummary(state.questionId);
-  const streakLabel = `連続正解 ${state.reviewStreak}/${REVIEW_STREAK_TARGET}`;
+  const statusLabel = formatStatus(state);
   return (
     <Swipeable
       overshootRight={false}
@@ -45,12 +59,12 @@ export function ReviewRow({ state, onPress, onRemove }: ReviewRowProps) {
     >
       <QuestionRow
         questionId={state.questionId}
-        statusLabel={streakLabel}
+        statusLabel={statusLabel}
         details={
           <View className="flex-row flex-wrap gap-1.5">
             <Tag label={TOPIC_LABELS[topic]} tone="accent" />
             <Tag
-              label={streakLabel}
+              label={statusLabel}
               tone={state.reviewStreak > 0 ? 'success' : 'neutral'}
             />
           </View>

@@ -13,7 +13,7 @@ import {
   StackHeader,
   Text,
 } from '../../../shared/ui';
-import { usePreferences, useUpdatePreferences } from '../../preferences';
+import { useUpcomingExamDate, useUpdatePreferences } from '../../preferences';
 
 interface DayOptionProps {
   date: LocalDate;
@@ -54,14 +54,12 @@ function DayOption({
 
 export function ExamDateScreen() {
   const today = useLocalDate();
-  const { examDate } = usePreferences();
   const updatePreferences = useUpdatePreferences();
-  const upcomingDate =
-    examDate !== undefined && examDate >= today ? examDate : undefined;
+  const upcomingDate = useUpcomingExamDate();
   return (
     <Screen header={<StackHeader title="試験日" />}>
       <ScrollBody>
-        <Text aria-live="polite" isBold className="px-1">
+        <Text isBold className="px-1">
           {upcomingDate
             ? `${formatLongDate(upcomingDate)}に受検`
             : '受検する日を選んでください'}

@@ -20,7 +20,11 @@ import { useAccount } from '../../auth';
 import { ProStatusCard } from '../../billing';
 import { LEGAL_DOCUMENTS } from '../../legal';
 import { ReminderRow } from '../../mission';
-import { TEXT_SIZE_LABELS, usePreferences } from '../../preferences';
+import {
+  TEXT_SIZE_LABELS,
+  usePreferences,
+  useUpcomingExamDate,
+} from '../../preferences';
 
 const ACCOUNT_DESCRIPTIONS = {
   guest: 'ログインして記録を同期',
@@ -31,7 +35,8 @@ const ACCOUNT_DESCRIPTIONS = {
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { appVersion } = useDevice();
   const account = useAccount();
-  const { textSize, isFuriganaOn, examDate } = usePreferences();
+  const { textSize, isFuriganaOn } = usePreferences();
+  const examDate = useUpcomingExamDate();
   return (
     <Screen header={<StackHeader title="設定" />}>
       <ScrollBody>

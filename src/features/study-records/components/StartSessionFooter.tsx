@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { Button, Text } from '../../../shared/ui';
 
 interface StartSessionFooterProps {
@@ -10,18 +11,19 @@ export function StartSessionFooter({
   onStart,
 }: StartSessionFooterProps) {
   const isEmpty = questionCount === 0;
+  const status = isEmpty
+    ? '条件に合う問題がありません'
+    : `${questionCount}問を出題します`;
+  useAnnouncement(status);
   return (
     <>
       <Text
-        aria-live="polite"
         size="sm"
         isBold={isEmpty}
         color={isEmpty ? 'warning' : 'muted-foreground'}
         className="text-center"
       >
-        {isEmpty
-          ? '条件に合う問題がありません'
-          : `${questionCount}問を出題します`}
+        {status}
       </Text>
       <Button label="開始する" isDisabled={isEmpty} onPress={onStart} />
     </>

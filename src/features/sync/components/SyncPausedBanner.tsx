@@ -1,14 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useAppNavigation } from '../../../shared/navigation';
 import { COLUMN_CLASSES, Icon, Text } from '../../../shared/ui';
 import { useSignIn } from '../../auth';
 import { isPaused, type PausedStatus } from '../domain/syncStatus';
 import { useSyncStatus } from '../hooks/useSync';
 import { STATUS_DESCRIPTIONS } from './statusDescriptions';
-
-// The banner is fixed, so larger text would leave no room for the screen above it.
-const MAX_FONT_SCALE = 1.3;
 
 const REASONS: Record<PausedStatus, string> = {
   signedOut: 'ログアウトしています',
@@ -20,6 +18,9 @@ export function SyncPausedBanner() {
   const status = useSyncStatus();
   const navigation = useAppNavigation();
   const { signIn, isSigningIn } = useSignIn();
+  useAnnouncement(
+    isPaused(status) ? STATUS_DESCRIPTIONS[status].title : undefined,
+  );
   if (!isPaused(status)) {
     return null;
   }
@@ -30,20 +31,16 @@ export function SyncPausedBanner() {
           onPress: () => navigation.navigate('DataManagement'),
         }
       : { label: 'ログイン', onPress: signIn };
-  const textProps = {
-    color: 'warning',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
-  } as const;
 
   return (
     <View className="bg-warning-surface">
       <View className={`${COLUMN_CLASSES} flex-row items-center gap-3 pl-4`}>
         <Icon glyph={CloudOff} color="warning" />
-        <View accessible aria-live="polite" className="flex-1 py-1.5">
-          <Text size="sm" isBold {...textProps}>
+        <View accessible className="flex-1 py-1.5">
+          <Text size="sm" isBold color="warning">
             {STATUS_DESCRIPTIONS[status].title}
           </Text>
-          <Text size="xs" {...textProps}>
+          <Text size="xs" color="warning">
             {REASONS[status]}
           </Text>
         </View>
@@ -53,7 +50,7 @@ export function SyncPausedBanner() {
           onPress={action.onPress}
           className="min-h-12 justify-center px-4 active:opacity-70"
         >
-          <Text size="sm" isBold className="underline" {...textProps}>
+          <Text size="sm" isBold className="underline" color="warning">
             {action.label}
           </Text>
         </Pressable>

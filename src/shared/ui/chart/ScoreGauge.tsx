@@ -21,7 +21,11 @@ export function ScoreGauge({ score, maxScore, passMark }: ScoreGaugeProps) {
       >
         <Text size="3xl" isBold>
           {score}
-          <Text color="muted-foreground">{` / ${maxScore}点`}</Text>
+          {/* Android gives a line the height of its last fragment. */}
+          <Text
+            color="muted-foreground"
+            className="leading-[2.375rem]"
+          >{` / ${maxScore}点`}</Text>
         </Text>
         <Tag
           label={

@@ -1,4 +1,5 @@
 import { Text as NativeText, View } from 'react-native';
+import { groupBy } from '../../../../shared/domain/collections';
 import {
   getPlainText,
   getSpanText,
@@ -44,14 +45,24 @@ function SpanText({ span, scale }: { span: TextSpan; scale: TypeScale }) {
   );
 }
 
-function Cluster({ spans, scale, hasFurigana }: ParagraphProps) {
+interface ClusterProps extends ParagraphProps {
+  /** A fraction is exactly as wide as its parts, so Yoga's rounding could wrap one. */
+  isFractionPart?: boolean;
+}
+
+function Cluster({
+  spans,
+  scale,
+  hasFurigana,
+  isFractionPart = false,
+}: ClusterProps) {
   const hasFraction = spans.some(span => span.kind === 'fraction');
   const hasReading = spans.some(span => span.kind === 'text' && span.reading);
   return (
     <View
-      className={`max-w-full flex-row flex-wrap ${
-        hasFraction ? 'items-center' : 'items-end'
-      }`}
+      className={`max-w-full flex-row ${
+        isFractionPart ? 'flex-nowrap' : 'flex-wrap'
+      } ${hasFraction ? 'items-center' : 'items-end'}`}
     >
       {spans.map((span, index) => {
         if (span.kind === 'fraction') {
@@ -61,12 +72,14 @@ function Cluster({ spans, scale, hasFurigana }: ParagraphProps) {
               className={`mx-1 items-center ${hasFurigana ? 'pt-2' : 'pt-0'}`}
             >
               <Cluster
+                isFractionPart
                 spans={span.numerator}
                 scale={scale}
                 hasFurigana={hasFurigana}
               />
               <View className="h-px self-stretch bg-foreground" />
               <Cluster
+                isFractionPart
                 spans={span.denominator}
                 scale={scale}
                 hasFurigana={hasFurigana}
@@ -93,10 +106,31 @@ function Cluster({ spans, scale, hasFurigana }: ParagraphProps) {
   );
 }
 
+function listLinkActions(spans: readonly Span[]) {
+  const spansByLink = groupBy(spans, span =>
+    span.kind === 'fraction' ? undefined : span.link,
+  );
+  return [...spansByLink].flatMap(([link, linkSpans]) =>
+    link ? { name: getPlainText(linkSpans), onPress: link.onPress } : [],
+  );
+}
+
 /** A paragraph as wrapping views, for what `Text` cannot draw: furigana and formulas. */
 export function FlowParagraph({ spans, scale, hasFurigana }: ParagraphProps) {
+  // The paragraph is read as one element, so its links are offered as actions.
+  const links = listLinkActions(spans);
   return (
-    <View accessible aria-label={getPlainText(spans)}>
+    <View
+      accessible
+      aria-label={getPlainText(spans)}
+      accessibilityActions={links.map(({ name }) => ({
+        name,
+        label: `${name}の意味を見る`,
+      }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        links.find(({ name }) => name === nativeEvent.actionName)?.onPress()
+      }
+    >
       <View aria-hidden className="flex-row flex-wrap items-center">
         {splitClusters(spans).map((cluster, index) => (
           <Cluster
