@@ -77,6 +77,19 @@ test('a pull that drops between pages resumes from its cursor after a relaunch',
   expect(await phone.readRecords()).toEqual(await tablet.readRecords());
 });
 
+test('of several concurrent batches, only the one that failed is sent again', async () => {
+  const { phone, tablet, proxy } = await fixture.createDevicePair();
+  await seedAnswers(phone, 1000);
+  proxy.interceptor = () =>
+    proxy.requests.length === 3 ? 'dropRequest' : undefined;
+  await expect(phone.syncRecords()).rejects.toMatchObject(UNAVAILABLE);
+
+  await syncInOrder(phone, tablet);
+
+  expect(proxy.listMethods().join(' ')).toBe('GET PUT PUT PUT PUT GET PUT');
+  expect(await tablet.readRecords()).toEqual(await phone.readRecords());
+});
+
 test('a batch is halved until it fits a body limit', async () => {
   const { phone, tablet, proxy } = await fixture.createDevicePair();
   await seedAnswers(phone, 100);

@@ -4,11 +4,16 @@ import {
   toTimestamp,
   type Timestamp,
 } from '../../../shared/domain/time';
-import type { StudyReplica, SyncCheckpoint } from '../../study-records';
+import type {
+  DirtyBatch,
+  StudyReplica,
+  SyncCheckpoint,
+} from '../../study-records';
 import { hasErrorCode } from '../domain/SyncError';
 import type { PulledPage, SyncApi } from './ports';
 
 const MAX_BATCH_SIZE = 500;
+const MAX_CONCURRENT_PUSHES = 4;
 
 interface Checkpoint extends SyncCheckpoint {
   /** The `deletedAt` of the page that `cursor` came with. */
@@ -95,19 +100,35 @@ export class SyncRecordsUseCase {
 
   private async pushRecords(generation: number): Promise<void> {
     let batchSize = MAX_BATCH_SIZE;
-    let batch = await this.replica.readDirtyBatch(batchSize);
-    while (batch.sources.length > 0) {
+    // The first batch is sent alone, so a connection too slow for several still makes progress.
+    let batches = await this.replica.readDirtyBatches(batchSize, 1);
+    while (batches.length > 0) {
       try {
-        await this.api.pushRecords(generation, batch.records);
-        // This covers rejected records too: they stay stored and are not sent again.
-        await this.replica.acknowledgeBatch(batch);
+        await this.pushBatches(generation, batches);
       } catch (error) {
-        batchSize = Math.floor(batch.sources.length / 2);
+        batchSize = Math.floor(batches[0].sources.length / 2);
         if (!hasErrorCode(error, 'payloadTooLarge') || batchSize === 0) {
           throw error;
         }
       }
-      batch = await this.replica.readDirtyBatch(batchSize);
+      batches = await this.replica.readDirtyBatches(
+        batchSize,
+        MAX_CONCURRENT_PUSHES,
+      );
     }
+  }
+
+  private async pushBatches(
+    generation: number,
+    batches: DirtyBatch[],
+  ): Promise<void> {
+    const pushes = batches.map(async batch => {
+      await this.api.pushRecords(generation, batch.records);
+      // This covers rejected records too: they stay stored and are not sent again.
+      await this.replica.acknowledgeBatch(batch);
+    });
+    // No push may outlive this sync, since a deletion or an account switch can follow it.
+    await Promise.allSettled(pushes);
+    await Promise.all(pushes);
   }
 }

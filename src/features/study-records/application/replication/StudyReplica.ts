@@ -29,7 +29,11 @@ export interface DirtyBatch {
   sources: readonly DirtyRecord[];
 }
 
-/** The local side of sync. The caller runs one operation at a time. */
+function createDirtyBatch(sources: readonly DirtyRecord[]): DirtyBatch {
+  return { records: toRecordBatch(sources), sources };
+}
+
+/** The local side of sync. The caller runs one sync, deletion or account switch at a time. */
 export class StudyReplica {
   constructor(
     private readonly database: StudyDatabase,
@@ -67,8 +71,9 @@ export class StudyReplica {
     checkpoint: SyncCheckpoint,
   ): Promise<void> {
     const parts = splitRecordBatch(records, PULLED_RECORDS_PER_WRITE);
+    let isAnswerLogCached = false;
     for (const [index, part] of parts.entries()) {
-      await this.preloadAnswerLog(part);
+      isAnswerLogCached ||= await this.preloadAnswerLog(part);
       await this.database.runTransaction(async transaction => {
         await mergePulledRecords(transaction, part, this.clock.getTimeZone());
         if (index === parts.length - 1) {
@@ -83,10 +88,18 @@ export class StudyReplica {
   }
 
   readDirtyBatch(limit: number): Promise<DirtyBatch> {
-    return this.database.runTransaction(async ({ store }) => {
-      const sources = await listDirtyRecords(store, limit);
-      return { records: toRecordBatch(sources), sources };
-    });
+    return this.database.runTransaction(async ({ store }) =>
+      createDirtyBatch(await listDirtyRecords(store, limit)),
+    );
+  }
+
+  /** Reads up to `batchCount` batches of at most `batchSize` records. None is empty. */
+  async readDirtyBatches(
+    batchSize: number,
+    batchCount: number,
+  ): Promise<DirtyBatch[]> {
+    const { sources } = await this.readDirtyBatch(batchSize * batchCount);
+    return splitIntoBatches(sources, batchSize).map(createDirtyBatch);
   }
 
   /** Clears the dirty flag of each record of `batch` that has not changed since it was read. */
@@ -127,14 +140,18 @@ export class StudyReplica {
     });
   }
 
-  /** Caches the log outside a transaction if `records` need it, so that no answer waits for the read. */
-  private async preloadAnswerLog(records: RecordBatch): Promise<void> {
+  /**
+   * Caches the log outside a transaction, so that no answer waits for the read. Resolves to false
+   * without reading it if `records` do not need it.
+   */
+  private async preloadAnswerLog(records: RecordBatch): Promise<boolean> {
     const isNeeded = await this.database.runTransaction(transaction =>
       isAnswerLogNeeded(transaction, records),
     );
     if (isNeeded) {
       await this.database.listRecords('answerRecords');
     }
+    return isNeeded;
   }
 
   private async setDirtyFlags(
