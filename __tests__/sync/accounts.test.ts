@@ -29,6 +29,20 @@ test("the first account adopts the guest's records", async () => {
   expect(await tablet.listAnsweredQuestionIds()).toEqual([firstId]);
 });
 
+test('a new account adopts the records made after an account deletion', async () => {
+  const { phone, tablet } = await fixture.createDevicePair();
+  await phone.answerQuestion(firstId);
+  await phone.sync.deleteStudyData();
+  await phone.sync.resetToGuest();
+  await phone.answerQuestion(secondId);
+
+  await signInAsSecondUser(phone);
+  await signInAsSecondUser(tablet);
+  await syncInOrder(phone, tablet);
+
+  expect(await tablet.listAnsweredQuestionIds()).toEqual([secondId]);
+});
+
 test('answers made while signed out are uploaded after the next sign-in', async () => {
   const { phone, tablet } = await fixture.createDevicePair();
   await phone.answerQuestion(firstId);

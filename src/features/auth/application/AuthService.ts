@@ -89,6 +89,12 @@ export class AuthService {
     this.discardTokens();
   }
 
+  /** Signs out and becomes a guest again. */
+  async forgetAccount(): Promise<void> {
+    await this.accountStore.updateState(() => ({ status: 'guest' }));
+    this.discardTokens();
+  }
+
   /**
    * Returns an access token of `accountKey`, refreshed if it is about to expire or equals
    * `rejectedToken`. Rejects with `SignedOutError` if that account is not signed in; any other

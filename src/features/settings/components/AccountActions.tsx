@@ -12,6 +12,7 @@ import {
   useToast,
 } from '../../../shared/ui';
 import { useAuth } from '../../auth';
+import { useSync } from '../../sync';
 import { DeletionSheet } from './DeletionSheet';
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
@@ -47,7 +48,7 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
 }
 
 function AccountDeletionSheet({ onClose }: { onClose: () => void }) {
-  const auth = useAuth();
+  const sync = useSync();
   const { oidc } = useAppConfig();
   const openUrl = useOpenUrl();
   return (
@@ -57,7 +58,7 @@ function AccountDeletionSheet({ onClose }: { onClose: () => void }) {
       footnote="月額プランは自動では解約されません。ストアで解約してください。"
       confirmLabel="削除して続ける"
       onDeleted={async () => {
-        await auth.signOut();
+        await sync.resetToGuest();
         openUrl(oidc.accountUrl);
       }}
       onClose={onClose}

@@ -71,7 +71,7 @@ test("account deletion deletes the study data, signs out and opens the provider'
   await pressButton(phone, /^アカウントを削除/);
   await pressButton(phone, '削除して続ける');
 
-  expect(await phone.screen.findByText('ログアウト済み')).toBeVisible();
+  expect(await phone.screen.findByText(/^これまでの記録は/)).toBeVisible();
   expect(openUrl).toHaveBeenCalledWith(createDevConfig().oidc.accountUrl);
   await waitFor(() =>
     expect(tablet.getQuestionState('R8-2-001')).toBeUndefined(),

@@ -15,12 +15,10 @@ import type { PulledPage, SyncApi } from './ports';
 const MAX_BATCH_SIZE = 500;
 const MAX_CONCURRENT_PUSHES = 4;
 
-interface Checkpoint extends SyncCheckpoint {
-  /** The `deletedAt` of the page that `cursor` came with. */
-  deletedAt?: Timestamp;
-}
-
-function hasUnappliedDeletion(page: PulledPage, local: Checkpoint): boolean {
+function hasUnappliedDeletion(
+  page: PulledPage,
+  local: SyncCheckpoint,
+): boolean {
   if (local.generation === undefined) {
     return false;
   }
@@ -68,7 +66,7 @@ export class SyncRecordsUseCase {
   }
 
   private async pullNextPage(): Promise<PulledPage> {
-    const local: Checkpoint = await this.replica.readCheckpoint();
+    const local = await this.replica.readCheckpoint();
     const { page, isCursorExpired } = await this.fetchPage(local.cursor);
     const { cursor, generation, deletedAt } = page;
     const { lastSyncAt } = local;
@@ -82,7 +80,7 @@ export class SyncRecordsUseCase {
       // Without a generation, a partly stored first page would survive a later deletion.
       await this.replica.writeCheckpoint({ generation });
     }
-    const next: Checkpoint = { cursor, generation, deletedAt, lastSyncAt };
+    const next: SyncCheckpoint = { cursor, generation, deletedAt, lastSyncAt };
     await this.replica.applyPulledPage(page, next);
     return page;
   }

@@ -94,6 +94,16 @@ export class SyncService {
     });
   }
 
+  /** For a deleted account: the device becomes a guest without records. */
+  resetToGuest(): Promise<void> {
+    const { auth, studyRecords } = this.dependencies;
+    return this.queue.runTask(async () => {
+      await studyRecords.replica.eraseRecords({});
+      await auth.forgetAccount();
+      await this.activateAccount();
+    });
+  }
+
   private readonly requestSync = (): void => {
     if (this.dependencies.auth.account.getState().status === 'signedIn') {
       // `state` reports the failure.
@@ -161,8 +171,9 @@ export class SyncService {
     const { auth, studyRecords } = this.dependencies;
     const { replica } = studyRecords;
     const account = auth.account.getState();
-    if (account.status !== 'guest' && account.key !== replica.getAccountKey()) {
-      await replica.activateAccount(account.key);
+    const accountKey = account.status === 'guest' ? undefined : account.key;
+    if (accountKey !== replica.getAccountKey()) {
+      await replica.activateAccount(accountKey);
     }
     const { lastSyncAt } = await replica.readCheckpoint();
     this.changeState({ lastSyncAt });

@@ -45,7 +45,7 @@ export class StudyReplica {
     return this.database.accountKey;
   }
 
-  activateAccount(accountKey: string): Promise<void> {
+  activateAccount(accountKey: string | undefined): Promise<void> {
     return this.database.activateAccount(accountKey);
   }
 

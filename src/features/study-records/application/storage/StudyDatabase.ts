@@ -13,7 +13,7 @@ interface Root {
   /** Part of every answer id. It is never sent, and is unrelated to the contribution's installId. */
   deviceId: string;
   activeDatasetId: string;
-  /** Undefined until the first sign-in. */
+  /** Undefined for a guest. */
   activeAccountKey?: string;
   /** Dataset ids of the other accounts that have signed in, by account key. */
   inactiveDatasetIds: Record<string, string>;
@@ -91,12 +91,15 @@ export class StudyDatabase {
     return readRecords(store, chunkKeys);
   }
 
-  /** The first account adopts the guest's records. Any other account has its own dataset. */
-  activateAccount(accountKey: string): Promise<void> {
+  /**
+   * The first account adopts the guest's records. Any other account has its own dataset.
+   * Without `accountKey`, the active dataset becomes the guest's.
+   */
+  activateAccount(accountKey: string | undefined): Promise<void> {
     return this.queue.runTask(async () => {
       const { activeAccountKey, activeDatasetId, inactiveDatasetIds } =
         this.root.getState();
-      if (activeAccountKey === undefined) {
+      if (activeAccountKey === undefined || accountKey === undefined) {
         await this.activateDataset(this.dataset, {
           activeAccountKey: accountKey,
         });

@@ -38,6 +38,8 @@ export interface SyncCheckpoint {
   cursor?: string;
   /** Undefined until the first pull. */
   generation?: number;
+  /** The `deletedAt` of the page that `cursor` came with. */
+  deletedAt?: Timestamp;
   lastSyncAt?: Timestamp;
 }
 
