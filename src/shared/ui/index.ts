@@ -9,6 +9,7 @@ export { Chip, ChipGroup, type ChipOption } from './Chip';
 export { Companion } from './companion/Companion';
 export type { Expression } from './companion/CompanionFace';
 export { CompanionMessage } from './companion/CompanionMessage';
+export { Deferred } from './Deferred';
 export { EmptyState, LoadingState, ReadErrorState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { StackHeader, TabHeader } from './Header';

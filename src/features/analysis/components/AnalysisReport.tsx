@@ -1,6 +1,11 @@
 import { useLocalDate } from '../../../shared/hooks/useLocalDate';
 import { useAppNavigation } from '../../../shared/navigation';
-import { EmptyState, LoadingState, ReadErrorState } from '../../../shared/ui';
+import {
+  Deferred,
+  EmptyState,
+  LoadingState,
+  ReadErrorState,
+} from '../../../shared/ui';
 import { useQuestionBank } from '../../question-bank';
 import {
   getProgress,
@@ -64,9 +69,11 @@ export function AnalysisReport() {
       />
       <FieldAccuracyCard fields={fields} />
       <WeakFieldsCard fields={fields} />
-      {prediction && <StrategyCard prediction={prediction} />}
-      <HistoryCards />
-      <YearProgressCard states={states} />
+      <Deferred>
+        {prediction && <StrategyCard prediction={prediction} />}
+        <HistoryCards />
+        <YearProgressCard states={states} />
+      </Deferred>
     </>
   );
 }

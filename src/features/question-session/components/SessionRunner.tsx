@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { Button, Screen, ScrollBody } from '../../../shared/ui';
+import { Button, Deferred, Screen, ScrollBody } from '../../../shared/ui';
 import { Explanation } from '../../explanation';
 import { ChoiceList, QuestionStem, useQuestion } from '../../question-bank';
 import type { Session } from '../../study-records';
@@ -74,9 +74,11 @@ export function SessionRunner({
           onChoose={runner.chooseAnswer}
         />
         {isRevealed && (
-          <View onLayout={scrollToVerdict}>
-            <Explanation question={question} chosenIndex={chosenIndex} />
-          </View>
+          <Deferred>
+            <View onLayout={scrollToVerdict}>
+              <Explanation question={question} chosenIndex={chosenIndex} />
+            </View>
+          </Deferred>
         )}
       </ScrollBody>
     </Screen>

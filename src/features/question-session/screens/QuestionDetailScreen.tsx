@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation';
-import { Button, Screen, ScrollBody, StackHeader } from '../../../shared/ui';
+import {
+  Button,
+  Deferred,
+  Screen,
+  ScrollBody,
+  StackHeader,
+} from '../../../shared/ui';
 import { Explanation } from '../../explanation';
 import { FuriganaToggle } from '../../preferences';
 import { ChoiceList, QuestionStem, useQuestion } from '../../question-bank';
@@ -43,7 +49,9 @@ export function QuestionDetailScreen({ route }: ScreenProps<'QuestionDetail'>) {
       <ScrollBody key={questionId}>
         <QuestionStem question={question} />
         <ChoiceList question={question} chosenIndex={chosenIndex} isRevealed />
-        <Explanation question={question} chosenIndex={chosenIndex} />
+        <Deferred>
+          <Explanation question={question} chosenIndex={chosenIndex} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

@@ -1,31 +1,17 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { sumBy } from '../../../shared/domain/collections';
-import { queryKeys } from '../../../shared/queryKeys';
-import {
-  useQuestionStates,
-  useStudyRecords,
-  useStudyValue,
-} from '../../study-records';
+import { useStudyValue } from '../../study-records';
 
+/** True once the unfinished sessions no longer account for every answer. Reads no stored session. */
 export function useHasFinishedSession(): boolean {
-  const studyRecords = useStudyRecords();
-  const datasetId = useStudyValue(snapshot => snapshot.datasetId);
-  // A session is finished by an answer, so a new count invalidates the result.
-  const answerCount = sumBy(
-    [...useQuestionStates().values()],
-    state => state.attempts,
-  );
-  const { data } = useQuery({
-    queryKey: queryKeys.studyRecords(
-      datasetId,
-      'hasFinishedSession',
-      answerCount,
-    ),
-    queryFn: async () =>
-      (await studyRecords.listSessions()).some(
-        session => session.status === 'submitted',
-      ),
-    placeholderData: keepPreviousData,
+  return useStudyValue(({ questionStates, activeSessions }) => {
+    const answerCount = sumBy(
+      [...questionStates.values()],
+      state => state.attempts,
+    );
+    // A running exam has recorded no answer yet.
+    const unfinishedAnswerCount = sumBy(activeSessions, session =>
+      session.mode === 'simulator' ? 0 : session.currentIndex,
+    );
+    return answerCount > unfinishedAnswerCount;
   });
-  return data === true;
 }

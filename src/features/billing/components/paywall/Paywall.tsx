@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import {
   Button,
+  Deferred,
   LoadingState,
   Notice,
   Screen,
@@ -91,14 +92,16 @@ export function Paywall({ feature, onUnlocked }: PaywallProps) {
             onPress={paywall.restorePurchases}
           />
         </Section>
-        <Section title="ほかのPro機能">
-          <View className="gap-3">
-            {FEATURES.filter(other => other !== feature).map(other => (
-              <FeatureCard key={other} feature={other} />
-            ))}
-          </View>
-        </Section>
-        <PurchaseTerms />
+        <Deferred>
+          <Section title="ほかのPro機能">
+            <View className="gap-3">
+              {FEATURES.filter(other => other !== feature).map(other => (
+                <FeatureCard key={other} feature={other} />
+              ))}
+            </View>
+          </Section>
+          <PurchaseTerms />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );
