@@ -65,10 +65,11 @@ export function MissionBanner() {
           <Text size="3xl" isBold color={color}>
             {headline}
           </Text>
+
+          <Text size="sm" color={color}>
+            {caption}
+          </Text>
         </FontScaleLimit>
-        <Text size="sm" color={color}>
-          {caption}
-        </Text>
       </View>
       <Companion expression={expression} size={84} />
     </Pressable>
