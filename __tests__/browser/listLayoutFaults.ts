@@ -32,16 +32,22 @@ export function listLayoutFaults(page: Page): Promise<string[]> {
     }
 
     while (walker.nextNode()) {
-      const { textContent, parentElement } = walker.currentNode;
-      range.selectNodeContents(walker.currentNode);
-      const bounds = range.getBoundingClientRect();
-      if (bounds.width === 0 || !textContent?.trim()) {
-        continue;
-      }
-      if (/<\/?(b|su[bp]|bar|frac|over|blank|ruby|rt)>|\|/.test(textContent)) {
-        faults.push(`raw markup: ${textContent}`);
-      } else if (isOverflowing(bounds, parentElement)) {
-        faults.push(`overflow: ${textContent}`);
+      const node = walker.currentNode;
+      // Spaces are skipped, because one may hang past the end of a line.
+      for (const { 0: text, index } of (node.textContent ?? '').matchAll(
+        /\S+/g,
+      )) {
+        range.setStart(node, index);
+        range.setEnd(node, index + text.length);
+        const bounds = range.getBoundingClientRect();
+        if (/<\/?(b|su[bp]|bar|frac|over|blank|ruby|rt)>|\|/.test(text)) {
+          faults.push(`raw markup: ${text}`);
+        } else if (
+          bounds.width > 0 &&
+          isOverflowing(bounds, node.parentElement)
+        ) {
+          faults.push(`overflow: ${text}`);
+        }
       }
     }
     return faults;
