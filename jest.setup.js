@@ -1,7 +1,14 @@
 /* eslint-env jest */
-const { configure } = require('@testing-library/react-native');
+const {
+  cleanupAsync,
+  configure,
+} = require('@testing-library/react-native/pure');
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// `pure` registers no hook, so this precedes Testing Library's own cleanup. That one yields to the
+// event loop before it unmounts, which lets the app's timers fire outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock(
   'react-native-safe-area-context',

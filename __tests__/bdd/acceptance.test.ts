@@ -21,7 +21,6 @@ const features = loadFeatures(`${__dirname}/features/*.feature`).sort(
   (left, right) => parseInt(left.title, 10) - parseInt(right.title, 10),
 );
 
-// Inside a describe block, the apps quit before Testing Library's cleanup lets their timers run outside act.
 describe('acceptance check', () => {
   afterEach(() => scenario.releaseResources());
   failOnConsoleProblems();

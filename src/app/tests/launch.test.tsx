@@ -1,6 +1,5 @@
 import { launchSeededPhone } from '../../../__tests__/utils/launchSeededPhone';
 import { launchIntoSession } from '../../../__tests__/utils/sessionScenarios';
-import { setUpAppCleanup } from '../../../__tests__/utils/setUpAppCleanup';
 import {
   answerQuestions,
   openStudyRecords,
@@ -24,8 +23,6 @@ function createSpiedBankSource() {
 }
 
 describe('loading the bank', () => {
-  setUpAppCleanup();
-
   it('needs no exam text, figure or reading before a question is shown', async () => {
     const bankSource = createSpiedBankSource();
     const phone = await TestPhone.create({ bankSource, plan: 'lifetime' });
@@ -54,8 +51,6 @@ describe('loading the bank', () => {
 });
 
 describe('a failed read at launch', () => {
-  setUpAppCleanup();
-
   it('shows the retry screen and overwrites nothing, and a retry finds the records', async () => {
     const phone = await launchSeededPhone(studyRecords =>
       answerQuestions(studyRecords, { 'R8-2-001': true }),
@@ -79,8 +74,6 @@ describe('a failed read at launch', () => {
 });
 
 describe('a screen that throws', () => {
-  setUpAppCleanup();
-
   let logError: jest.SpyInstance;
 
   // React logs each error that a boundary catches.

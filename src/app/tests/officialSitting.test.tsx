@@ -1,5 +1,4 @@
 import { readStoredSnapshot } from '../../../__tests__/utils/readStoredSnapshot';
-import { setUpAppCleanup } from '../../../__tests__/utils/setUpAppCleanup';
 import { TestPhone } from '../../../__tests__/utils/TestPhone';
 import {
   pressButton,
@@ -10,8 +9,6 @@ import { importOfficialSitting } from '../../../scripts/bank/tests/utils/importO
 import type { BankSource } from '../../features/question-bank';
 
 describe('an official R9-1 imported from a workbook', () => {
-  setUpAppCleanup();
-
   let bankSource: BankSource;
 
   beforeAll(async () => {

@@ -6,7 +6,6 @@ import {
   type TestDevice,
 } from '../../../__tests__/utils/createTestDevice';
 import { InMemoryKeyValueStore } from '../../../__tests__/utils/InMemoryKeyValueStore';
-import { setUpAppCleanup } from '../../../__tests__/utils/setUpAppCleanup';
 import { setUpStubServer } from '../../../__tests__/utils/setUpStubServer';
 import { createAnswerInput } from '../../../__tests__/utils/studyFixtures';
 import { TestPhone } from '../../../__tests__/utils/TestPhone';
@@ -54,8 +53,6 @@ async function openFixture(device = createFixtureDevice()) {
 }
 
 describe('stored data in format version 1', () => {
-  setUpAppCleanup();
-
   it('has every key that a launch reads, and no top-level key that it ignores', async () => {
     const device = createFixtureDevice();
     const getMany = jest.spyOn(device.keyValueStore, 'getMany');

@@ -1,5 +1,4 @@
 import { act, fireEvent } from '@testing-library/react-native';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { setUpStubServer } from '../../../../__tests__/utils/setUpStubServer';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import {
@@ -36,8 +35,6 @@ beforeEach(async () => {
 });
 
 describe('the contact form', () => {
-  setUpAppCleanup();
-
   it('counts code points, and shows the error of each field instead of sending', async () => {
     await enterText(BODY_LABEL, '👷'.repeat(2001));
     await enterText(ADDRESS_LABEL, 'taro');

@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { setUpStubServer } from '../../../../__tests__/utils/setUpStubServer';
 import { getChoiceIndex } from '../../../../__tests__/utils/studyFixtures';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
@@ -25,8 +24,6 @@ function findRequest(path: string) {
 }
 
 describe('a signed-in user who opts in', () => {
-  setUpAppCleanup();
-
   it('sends exactly the listed fields, and no token', async () => {
     server.getResponse = () => ({ status: 503 });
     const authAdapters = createMockAuthAdapters();

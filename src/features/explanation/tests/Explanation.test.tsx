@@ -1,6 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
 import { launchIntoSession } from '../../../../__tests__/utils/sessionScenarios';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { setUpStubServer } from '../../../../__tests__/utils/setUpStubServer';
 import { bank } from '../../../../__tests__/utils/studyFixtures';
 import {
@@ -42,8 +41,6 @@ async function openExplanation(options?: TestPhoneOptions): Promise<TestPhone> {
 }
 
 describe('an explanation', () => {
-  setUpAppCleanup();
-
   it('has the verdict, the key point, four reasons, the law change and the citation', async () => {
     const phone = await openExplanation();
 

@@ -1,5 +1,4 @@
 import { fireEvent } from '@testing-library/react-native';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import { pressButton } from '../../../../__tests__/utils/userActions';
 
@@ -11,8 +10,6 @@ async function openGlossary(): Promise<TestPhone> {
 }
 
 describe('the glossary screen', () => {
-  setUpAppCleanup();
-
   it('searches as the user types, and returns to the list when cleared', async () => {
     const phone = await openGlossary();
     const searchField = phone.screen.getByLabelText('用語を検索');

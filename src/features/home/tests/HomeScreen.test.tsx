@@ -3,7 +3,6 @@ import {
   addPulledRecords,
   createSession,
 } from '../../../../__tests__/utils/sessionScenarios';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import {
   answerQuestions,
   bank,
@@ -15,8 +14,6 @@ import {
 import type { Session } from '../../study-records';
 
 describe('Home', () => {
-  setUpAppCleanup();
-
   it('shows the answered and correct counts out of the bank total', async () => {
     const { screen } = await launchSeededPhone(studyRecords =>
       answerQuestions(studyRecords, { 'R8-2-001': true, 'R3-1-001': false }),

@@ -1,11 +1,8 @@
 import { Linking } from 'react-native';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import { pressButton } from '../../../../__tests__/utils/userActions';
 
 describe('the disclaimer', () => {
-  setUpAppCleanup();
-
   it('says that the app is unofficial and its questions original, and links to the exam body', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
     const phone = await TestPhone.launch();
@@ -23,8 +20,6 @@ describe('the disclaimer', () => {
 });
 
 describe('the licence list', () => {
-  setUpAppCleanup();
-
   it('opens the licence text of a package', async () => {
     const phone = await TestPhone.launch();
     await pressButton(phone, '設定');

@@ -1,5 +1,4 @@
 import { launchSeededPhone } from '../../../../__tests__/utils/launchSeededPhone';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { answerQuestions } from '../../../../__tests__/utils/studyFixtures';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import {
@@ -20,8 +19,6 @@ function launchWithThreeAnswers(): Promise<TestPhone> {
 }
 
 describe('the practice tab', () => {
-  setUpAppCleanup();
-
   it('shows the progress and accuracy of each sitting', async () => {
     const phone = await launchWithThreeAnswers();
 
@@ -37,8 +34,6 @@ describe('the practice tab', () => {
 });
 
 describe('session setup', () => {
-  setUpAppCleanup();
-
   it('says that the questions are originals', async () => {
     const phone = await TestPhone.launch();
 

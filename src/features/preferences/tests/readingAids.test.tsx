@@ -1,5 +1,4 @@
 import { launchIntoSession } from '../../../../__tests__/utils/sessionScenarios';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import {
   answerQuestion,
@@ -30,8 +29,6 @@ async function openDisplaySettings(): Promise<TestPhone> {
 }
 
 describe('the furigana switch on a question', () => {
-  setUpAppCleanup();
-
   it('adds readings to the stem, the table choices and the explanation', async () => {
     const phone = await launchIntoSession(['R8-2-006']);
     await answerQuestion(phone, true);
@@ -48,8 +45,6 @@ describe('the furigana switch on a question', () => {
 });
 
 describe('the display settings', () => {
-  setUpAppCleanup();
-
   it('apply to the sample at once, and are stored', async () => {
     const phone = await openDisplaySettings();
 

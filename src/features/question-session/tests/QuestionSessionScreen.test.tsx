@@ -5,7 +5,6 @@ import {
   createSession,
   launchIntoSession,
 } from '../../../../__tests__/utils/sessionScenarios';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import {
   createAnswerRecord,
   getChoiceIndex,
@@ -30,8 +29,6 @@ async function listStoredAnswers({ device }: TestPhone) {
 }
 
 describe('the question session', () => {
-  setUpAppCleanup();
-
   it('continues at the first unanswered question after a relaunch', async () => {
     const phone = await TestPhone.launch();
     await startPractice(phone);

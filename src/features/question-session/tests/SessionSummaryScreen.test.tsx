@@ -1,5 +1,4 @@
 import { launchIntoSession } from '../../../../__tests__/utils/sessionScenarios';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import type { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import {
   answerQuestion,
@@ -23,8 +22,6 @@ async function finishSession(
 }
 
 describe('the session summary', () => {
-  setUpAppCleanup();
-
   it('shows the score, the time and the result of each field that was asked', async () => {
     const { screen } = await finishSession({
       'R8-2-006': true,

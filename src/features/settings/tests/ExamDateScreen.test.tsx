@@ -1,5 +1,4 @@
 import { launchSeededPhone } from '../../../../__tests__/utils/launchSeededPhone';
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { answerQuestions } from '../../../../__tests__/utils/studyFixtures';
 import type { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import {
@@ -17,8 +16,6 @@ async function openExamDate(): Promise<TestPhone> {
 }
 
 describe('the exam date', () => {
-  setUpAppCleanup();
-
   it('is counted down on Home until it has passed', async () => {
     const phone = await openExamDate();
 

@@ -1,10 +1,7 @@
-import { setUpAppCleanup } from '../../../../__tests__/utils/setUpAppCleanup';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import { pressButton } from '../../../../__tests__/utils/userActions';
 
 describe('Settings', () => {
-  setUpAppCleanup();
-
   it('shows the plan and the app version', async () => {
     const phone = await TestPhone.launch();
 
