@@ -53,6 +53,10 @@ export async function findQuestionId(phone: TestPhone): Promise<string> {
   return question.id;
 }
 
+export function getQuestionRow({ screen }: TestPhone, questionId: string) {
+  return screen.getByRole('button', { name: bank.getQuestionName(questionId) });
+}
+
 /** Selects and confirms, and stays on the explanation. */
 export async function answerQuestion(
   phone: TestPhone,
@@ -67,6 +71,9 @@ export async function answerQuestion(
 
 /** Leaves an explanation for the next question or the summary. */
 export async function goToNext(phone: TestPhone): Promise<void> {
+  const name = /^(次へ|結果を見る)$/;
+  await phone.screen.findByRole('button', { name });
+  // The app's timer has the same duration and started earlier, so it fires first under any load.
   await act(() => sleep(DOUBLE_TAP_INTERVAL_MS));
-  await pressButton(phone, /^(次へ|結果を見る)$/);
+  await pressButton(phone, name);
 }

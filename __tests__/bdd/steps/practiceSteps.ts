@@ -4,14 +4,11 @@ import { bank } from '../../utils/studyFixtures';
 import {
   answerQuestion,
   findQuestionId,
+  goToNext,
   pressControl,
   startPractice,
 } from '../../utils/userActions';
-import {
-  answerAndInterrupt,
-  isCorrectResult,
-  leaveExplanation,
-} from '../support/actions';
+import { answerAndInterrupt, isCorrectResult } from '../support/actions';
 import { scenario } from '../support/scenario';
 
 async function findQuestion() {
@@ -38,7 +35,7 @@ export const definePracticeSteps: StepDefinitions = ({ given, when, then }) => {
   when(
     /^I confirm a (correct|wrong) choice on the next question$/,
     async (result: string) => {
-      await leaveExplanation(scenario.activeDevice);
+      await goToNext(scenario.activeDevice);
       await answerQuestion(scenario.activeDevice, isCorrectResult(result));
     },
   );

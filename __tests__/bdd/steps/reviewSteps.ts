@@ -1,20 +1,16 @@
 import type { StepDefinitions } from 'jest-cucumber';
-import { bank } from '../../utils/studyFixtures';
 import type { TestPhone } from '../../utils/TestPhone';
 import {
   answerQuestion,
+  getQuestionRow,
+  goToNext,
   pressButton,
   pressControl,
 } from '../../utils/userActions';
-import { leaveExplanation } from '../support/actions';
 import { scenario } from '../support/scenario';
 
 function findSelectedTab({ screen }: TestPhone, name: string) {
   return screen.findByRole('tab', { name, selected: true });
-}
-
-function getRow({ screen }: TestPhone, questionId: string) {
-  return screen.getByRole('button', { name: bank.getQuestionName(questionId) });
 }
 
 export const defineReviewSteps: StepDefinitions = ({ given, when, then }) => {
@@ -29,7 +25,7 @@ export const defineReviewSteps: StepDefinitions = ({ given, when, then }) => {
     const { activeDevice } = scenario;
     await pressButton(activeDevice, '復習を始める');
     await answerQuestion(activeDevice, true);
-    await leaveExplanation(activeDevice);
+    await goToNext(activeDevice);
     await pressButton(activeDevice, '終了');
   });
 
@@ -55,7 +51,7 @@ export const defineReviewSteps: StepDefinitions = ({ given, when, then }) => {
     async (questionId: string, streak: string) => {
       const { activeDevice } = scenario;
       await findSelectedTab(activeDevice, '間違えた問題 1問');
-      expect(getRow(activeDevice, questionId)).toHaveTextContent(
+      expect(getQuestionRow(activeDevice, questionId)).toHaveTextContent(
         `連続正解 ${streak}/2`,
         { exact: false },
       );
@@ -67,7 +63,7 @@ export const defineReviewSteps: StepDefinitions = ({ given, when, then }) => {
     async (questionId: string) => {
       const tablet = scenario.getDevice('tablet');
       await findSelectedTab(tablet, '保存した問題 1問');
-      expect(getRow(tablet, questionId)).toBeVisible();
+      expect(getQuestionRow(tablet, questionId)).toBeVisible();
     },
   );
 };

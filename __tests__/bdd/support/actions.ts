@@ -1,6 +1,5 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
 import type { TestPhone } from '../../utils/TestPhone';
-import { answerQuestion, pressButton } from '../../utils/userActions';
+import { answerQuestion, goToNext, pressButton } from '../../utils/userActions';
 
 export function isCorrectResult(result: string): boolean {
   if (result !== 'correct' && result !== 'wrong') {
@@ -14,19 +13,6 @@ export function parseResults(results: string): boolean[] {
   return results.split(', ').map(isCorrectResult);
 }
 
-/** 次へ ignores taps for a moment after an answer, so this taps until it takes effect. */
-export async function leaveExplanation({ screen }: TestPhone): Promise<void> {
-  const query = { name: /^(次へ|結果を見る)$/ };
-  await screen.findByRole('button', query);
-  await waitFor(() => {
-    const button = screen.queryByRole('button', query);
-    if (button) {
-      fireEvent.press(button);
-      throw new Error('The explanation is still shown');
-    }
-  });
-}
-
 /** Answers the first questions of the open session, then interrupts it. */
 export async function answerAndInterrupt(
   device: TestPhone,
@@ -34,7 +20,7 @@ export async function answerAndInterrupt(
 ): Promise<void> {
   for (const isCorrect of parseResults(results)) {
     await answerQuestion(device, isCorrect);
-    await leaveExplanation(device);
+    await goToNext(device);
   }
   await pressButton(device, '中断する');
 }

@@ -12,6 +12,7 @@ import {
 import type { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import {
   findQuestionId,
+  getQuestionRow,
   pressButton,
   pressControl,
 } from '../../../../__tests__/utils/userActions';
@@ -44,13 +45,9 @@ function listRows({ screen }: TestPhone) {
   return screen.queryAllByRole('button', { name: /No\.\d+/ });
 }
 
-function getRow({ screen }: TestPhone, questionId: string) {
-  return screen.getByRole('button', { name: bank.getQuestionName(questionId) });
-}
-
 /** Sends the event that Swipeable sends at the end of the gesture, which needs native layout. */
 function swipeRow(phone: TestPhone, questionId: string): Promise<void> {
-  const row = getRow(phone, questionId);
+  const row = getQuestionRow(phone, questionId);
   return act(async () => fireEvent(row, 'swipeableWillOpen', 'left'));
 }
 
@@ -73,7 +70,7 @@ describe('the review list', () => {
       phone.screen.getByRole('tab', { name: '間違えた問題 762問' }),
     ).toBeSelected();
     expect(listRows(phone).length).toBeLessThan(30);
-    const row = getRow(phone, FIRST_ID);
+    const row = getQuestionRow(phone, FIRST_ID);
     const stem = stripMarkup(bank.getQuestion(FIRST_ID).stem);
     for (const text of ['令和8年度', stem.slice(0, 15), '連続正解 0/2']) {
       expect(row).toHaveTextContent(text, { exact: false });
@@ -119,7 +116,7 @@ describe('removing a row', () => {
     await advanceTime(phone, UNDO_TIMEOUT_MS);
 
     expect(listRows(phone)).toHaveLength(1);
-    expect(getRow(phone, SECOND_ID)).toHaveTextContent(/連続正解 1\/2/);
+    expect(getQuestionRow(phone, SECOND_ID)).toHaveTextContent(/連続正解 1\/2/);
     expect(await readState(phone, FIRST_ID)).toMatchObject({ inReview: false });
   });
 
@@ -131,13 +128,13 @@ describe('removing a row', () => {
     await advanceTime(phone, UNDO_TIMEOUT_MS);
 
     expect(phone.screen.getByText(/^保存できませんでした/)).toBeVisible();
-    expect(getRow(phone, FIRST_ID)).toBeVisible();
+    expect(getQuestionRow(phone, FIRST_ID)).toBeVisible();
   });
 
   it('works as a screen-reader action, and in the Saved tab removes only the bookmark', async () => {
     const phone = await openReviewList();
     await pressControl(phone, 'tab', '保存した問題 1問');
-    const row = getRow(phone, SECOND_ID);
+    const row = getQuestionRow(phone, SECOND_ID);
     const [action] = row.props.accessibilityActions;
     expect(action.label).toBe('リストから外す');
 
