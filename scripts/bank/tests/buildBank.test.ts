@@ -1,12 +1,9 @@
+import { readFiles, writeFiles } from '../../../__tests__/utils/temporaryFiles';
 import { bundledBankSource } from '../../../content/generated';
 import { QuestionBank } from '../../../src/features/question-bank/application/QuestionBank';
 import { listQuestionTexts } from '../content/listQuestionTexts';
 import { buildBank, buildBankSource } from '../generation/buildBank';
-import {
-  createContentDirectory,
-  readFiles,
-  writeFiles,
-} from './utils/contentDirectory';
+import { createContentDirectory } from './utils/createContentDirectory';
 import { createContent, createExam } from './utils/fixtures';
 
 describe('buildBank', () => {
@@ -28,7 +25,7 @@ describe('buildBank', () => {
     expect(index).toContain("() => require('./readings/R9-1.json')");
   });
 
-  it('changes only the leftover readings of a removed sitting', async () => {
+  it('changes only the orphaned readings of a removed sitting', async () => {
     const directory = createContentDirectory(createContent());
     await buildBank(directory);
     const expectedFiles = readFiles(directory);

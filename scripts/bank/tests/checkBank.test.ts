@@ -1,7 +1,8 @@
+import { writeFiles } from '../../../__tests__/utils/temporaryFiles';
 import { serializeJson } from '../content/Content';
 import { buildBank } from '../generation/buildBank';
 import { checkBank } from '../validation/checkBank';
-import { createContentDirectory, writeFiles } from './utils/contentDirectory';
+import { createContentDirectory } from './utils/createContentDirectory';
 import { createContent, createGlossary } from './utils/fixtures';
 
 const EXAM_FILE = 'exams/R8-1.json';

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import {
-  createContentDirectory,
   createTemporaryDirectory,
   readFiles,
-} from './utils/contentDirectory';
+} from '../../../__tests__/utils/temporaryFiles';
+import { createContentDirectory } from './utils/createContentDirectory';
 import { createContent } from './utils/fixtures';
 import { runScript } from './utils/runScript';
 

@@ -1,11 +1,10 @@
 import path from 'node:path';
-import { exportWorkbook } from '../workbook/exportWorkbook';
 import {
-  createContentDirectory,
   createTemporaryDirectory,
   readFiles,
-  writeFiles,
-} from './utils/contentDirectory';
+} from '../../../__tests__/utils/temporaryFiles';
+import { exportWorkbook } from '../workbook/exportWorkbook';
+import { createContentDirectory } from './utils/createContentDirectory';
 import { createContent } from './utils/fixtures';
 
 describe('exportWorkbook', () => {
@@ -19,9 +18,8 @@ describe('exportWorkbook', () => {
     ['another extension', 'R8-1', 'new.csv', 'must end in .xlsx'],
     ['an existing file', 'R8-1', 'reviewed.xlsx', 'the file exists'],
   ])('refuses %s and writes nothing', async (_, examId, file, expected) => {
-    const outputDirectory = createTemporaryDirectory();
     const files = { 'reviewed.xlsx': 'edits' };
-    writeFiles(outputDirectory, files);
+    const outputDirectory = createTemporaryDirectory(files);
     await expect(
       exportWorkbook(
         createContentDirectory(createContent()),

@@ -1,17 +1,17 @@
 import type { Workbook } from 'exceljs';
 import fs from 'node:fs';
 import path from 'node:path';
+import {
+  createTemporaryDirectory,
+  readFiles,
+} from '../../../__tests__/utils/temporaryFiles';
 import { QuestionBank } from '../../../src/features/question-bank/application/QuestionBank';
 import { listCorrectIndexes } from '../../../src/features/question-bank/domain/Question';
 import { buildBank } from '../generation/buildBank';
 import { checkBank } from '../validation/checkBank';
 import { createWorkbook } from '../workbook/createWorkbook';
 import { importWorkbook } from '../workbook/importWorkbook';
-import {
-  createContentDirectory,
-  createTemporaryDirectory,
-  readFiles,
-} from './utils/contentDirectory';
+import { createContentDirectory } from './utils/createContentDirectory';
 import { createContent } from './utils/fixtures';
 import { importOfficialSitting } from './utils/importOfficialSitting';
 import { getQuestionCell, getSheet } from './utils/workbookCells';

@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import { createTemporaryDirectory } from '../../../__tests__/utils/temporaryFiles';
 import { PROJECT_DIRECTORY, resolveProjectPath } from '../projectPaths';
-import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 const outputDirectory = createTemporaryDirectory();
 

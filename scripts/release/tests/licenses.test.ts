@@ -1,9 +1,9 @@
+import { createTemporaryDirectory } from '../../../__tests__/utils/temporaryFiles';
 import {
   createLicenseIndex,
   listPackageDirectories,
   readPackage,
 } from '../licenses';
-import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 const MANIFEST = { name: 'alpha', version: '1.0.0', license: 'MIT' };
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
+import { createTemporaryDirectory } from '../../../__tests__/utils/temporaryFiles';
 import validConfig from '../placeholderConfig.json';
 import { resolveReleaseConfig } from '../releaseConfig';
-import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 function writeConfigText(text: string): string {
   const directory = createTemporaryDirectory({ 'config.json': text });

@@ -1,14 +1,14 @@
 import assert from 'node:assert';
 import fs from 'node:fs';
 import path from 'node:path';
+import {
+  createTemporaryDirectory,
+  readFiles,
+} from '../../../../__tests__/utils/temporaryFiles';
 import type { BankSource } from '../../../../src/features/question-bank/application/QuestionBank';
 import { getExamPath } from '../../content/Content';
 import { BUNDLED_CONTENT_DIRECTORY } from '../../projectPaths';
-import {
-  createContentDirectory,
-  createTemporaryDirectory,
-  readFiles,
-} from './contentDirectory';
+import { createContentDirectory } from './createContentDirectory';
 import { createContent, createExam } from './fixtures';
 import { runScript } from './runScript';
 
