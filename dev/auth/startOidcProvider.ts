@@ -16,7 +16,7 @@ interface OidcProviderOptions {
   previewOrigin: string;
 }
 
-export interface RunningOidcProvider {
+interface RunningOidcProvider {
   issuer: string;
   close(): Promise<void>;
 }

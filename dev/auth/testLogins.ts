@@ -1,4 +1,4 @@
-export interface TestLogin {
+interface TestLogin {
   subject: string;
   name: string;
 }

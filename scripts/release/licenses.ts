@@ -18,7 +18,7 @@ interface PackageManifest {
   author?: string | { name: string };
 }
 
-export interface LicensedPackage {
+interface LicensedPackage {
   name: string;
   version: string;
   license: string;

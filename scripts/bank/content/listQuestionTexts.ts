@@ -3,7 +3,7 @@ import {
   type Question,
 } from '../../../src/features/question-bank/domain/Question';
 
-export interface QuestionText {
+interface QuestionText {
   propertyPath: string;
   markup: string;
 }

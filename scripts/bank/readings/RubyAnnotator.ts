@@ -92,7 +92,7 @@ function splitLongWord(
   return [whole];
 }
 
-export class RubyAnnotator {
+class RubyAnnotator {
   private readonly rulesByFirstKanji: Map<string, ReadingRule[]>;
 
   /** Of two `rules` with the same priority, the earlier wins. */

@@ -11,7 +11,7 @@ export function escapeRegExp(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
-export function convertToHiragana(text: string): string {
+function convertToHiragana(text: string): string {
   const distance = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
   return text.replace(/[ァ-ヴ]/g, character =>
     String.fromCharCode(character.charCodeAt(0) - distance),

@@ -40,7 +40,7 @@ export function Chip({ label, count, role, isSelected, onPress }: ChipProps) {
   );
 }
 
-export interface ChipOption<Value> {
+interface ChipOption<Value> {
   value: Value;
   label: string;
   count?: number;

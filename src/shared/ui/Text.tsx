@@ -37,7 +37,7 @@ export function FontScaleLimit({ children }: PropsWithChildren) {
   return <ScaleLimitContext value>{children}</ScaleLimitContext>;
 }
 
-export type TextColor = keyof typeof COLOR_CLASSES;
+type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof SIZE_CLASSES;

@@ -11,7 +11,7 @@ import {
 import { MS_PER_DAY } from '../../../shared/domain/time';
 import type { RateApi } from './RateApi';
 
-export interface CachedRate {
+interface CachedRate {
   choiceCounts: number[];
   fetchTime: number;
 }

@@ -16,7 +16,7 @@ import type { BillingService, PurchaseOutcome } from './BillingService';
 
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
-export interface ProStatus {
+interface ProStatus {
   isPro: boolean;
   entitlement: Entitlement;
 }

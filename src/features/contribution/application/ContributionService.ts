@@ -8,7 +8,7 @@ import { SerialQueue } from '../../../shared/application/SerialQueue';
 import { subscribeToActivation } from '../../../shared/application/Store';
 import type { Contribution, ContributionApi } from './ContributionApi';
 
-export const MAX_QUEUE_LENGTH = 500;
+const MAX_QUEUE_LENGTH = 500;
 
 type Answer = Pick<Contribution, 'questionId' | 'chosenIndex' | 'correct'>;
 

@@ -29,7 +29,7 @@ export interface FieldProgress extends Progress {
   field: Field;
 }
 
-export interface TopicProgress extends Progress {
+interface TopicProgress extends Progress {
   topic: Topic;
 }
 

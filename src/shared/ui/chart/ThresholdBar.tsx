@@ -7,7 +7,7 @@ const BAR = { x: 0, y: 4, height: 12, rx: 6 };
 const HEIGHT = 20;
 
 /** A scale from 0 to `max` with the pass line at `threshold`. */
-export interface ThresholdScale {
+interface ThresholdScale {
   threshold: number;
   max: number;
   unit: string;

@@ -1,6 +1,6 @@
 import { isSplittable, type Span } from './Span';
 
-export interface Paragraph {
+interface Paragraph {
   /** The bullet or circled number that opens a list item. */
   marker?: Span;
   spans: Span[];

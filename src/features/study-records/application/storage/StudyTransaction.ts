@@ -25,7 +25,7 @@ import {
 import { getDatasetIndex, type StudySnapshot } from './snapshot';
 
 /** What a write does to the record's dirty flag. */
-export type DirtyFlagChange = 'set' | 'clear' | 'keep';
+type DirtyFlagChange = 'set' | 'clear' | 'keep';
 
 /** Stages changes to one dataset. Reads see the staged changes; `commit` writes them atomically. */
 export class StudyTransaction {
