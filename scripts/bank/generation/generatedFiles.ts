@@ -52,7 +52,7 @@ export function renderGeneratedFiles(
   ]);
 }
 
-/** Lists the files that are missing, outdated or left over from a removed sitting. */
+/** Lists the files that are missing, outdated or orphaned by a removed sitting. */
 function listStaleFiles(
   contentDirectory: string,
   files: GeneratedFiles,

@@ -7,7 +7,7 @@ import {
 } from '../domain/search';
 import { TermMatcher, type TermMatch } from '../domain/TermMatcher';
 
-/** Builds each index on first use, so that launch pays for none. */
+/** Builds each index on first use, so that launch builds none. */
 export class Glossary {
   private kanaRows: KanaRow[] | undefined;
   private entries: SearchEntry[] | undefined;

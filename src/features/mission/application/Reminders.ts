@@ -36,7 +36,7 @@ export class Reminders {
     return this.settings.updateState(settings => ({ ...settings, ...changes }));
   }
 
-  /** Schedules nothing past the end of `entitlement`, so a lapse needs no launch to silence it. */
+  /** Schedules nothing past the end of `entitlement`, so reminders stop at expiry without a launch. */
   updateSchedule(
     entitlement: Entitlement,
     isTodayDone: boolean,

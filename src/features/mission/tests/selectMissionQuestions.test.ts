@@ -48,7 +48,7 @@ function selectIds(states: QuestionStates, seed = 1): string[] {
   );
 }
 
-// The three sources are disjoint and small, so a random question cannot pass for one of them.
+// The three sources are disjoint and small, so a random question is distinguishable from theirs.
 const reviewIds = listFieldIds('generalCivil').slice(0, 7);
 const weakFieldIds = listFieldIds('regulations').slice(0, 33);
 const unansweredIds = listFieldIds('specialisedCivil').slice(0, 4);

@@ -20,7 +20,7 @@ export function useQuestionSession(session: Session, unansweredIds: string[]) {
     ]);
     for (const { correct } of newAnswers) {
       AccessibilityInfo.announceForAccessibility(correct ? '正解' : '不正解');
-      // The user's own record is stored, so a lost contribution is no error to show.
+      // The user's own record is stored, so a failed contribution shows no error.
       contribution
         .queueAnswer({ ...selection, correct })
         .catch(() => undefined);

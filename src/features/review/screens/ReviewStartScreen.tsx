@@ -3,7 +3,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { LoadingState, Screen, useToast } from '../../../shared/ui';
 import { useStudyRecords } from '../../study-records';
 
-/** Starts a review of the given questions. As a route, it can sit behind the paywall. */
+/** Starts a review of the given questions. It is a route so that it can require Pro. */
 export function ReviewStartScreen({
   navigation,
   route,

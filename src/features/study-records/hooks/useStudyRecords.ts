@@ -9,7 +9,7 @@ export const [StudyRecordsProvider, useStudyRecords] =
 
 /**
  * A value from the current snapshot; `selectValue` must return a stable reference or a primitive.
- * A covered screen catches up when it regains focus, so an answer re-renders only what is visible.
+ * An unfocused screen updates when it regains focus, so an answer re-renders only what is visible.
  */
 export function useStudyValue<Value>(
   selectValue: (snapshot: StudySnapshot) => Value,

@@ -34,7 +34,7 @@ interface ClusterRowProps {
   boldStyle?: TextStyle;
   linkStyle?: TextStyle;
   readingStyle?: TextStyle;
-  /** Takes the place of the reading above a span that has none. */
+  /** Rendered instead of the reading above a span that has none. */
   spacerStyle?: ViewStyle;
 }
 

@@ -36,7 +36,7 @@ export function ExamSheet({ runner, sections, flags }: ExamSheetProps) {
       title="提出しますか？"
       onClose={runner.dismissSheet}
       footer={
-        // The harmless action is last, where a double tap on 提出へ進む lands.
+        // The non-destructive action is last, where a double tap on 提出へ進む lands.
         <View>
           <Button label="提出して採点する" onPress={runner.submitExam} />
           <Button
