@@ -42,3 +42,26 @@ test('a simulated exam is scored and appears in the analysis', async ({
     phone.getControl('button', '共通工学、正答率 11%'),
   ).toBeVisible();
 });
+
+test('a double tap that opens the paywall starts no purchase', async ({
+  phone,
+  page,
+}) => {
+  await page.clock.install();
+  await phone.launch();
+  await phone.openTab('演習');
+  // A stopped clock keeps the second tap inside the double-tap interval on any machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await phone.pressButton(/^分野別ドリル/);
+  const purchaseButton = phone.getControl('button', /で購入する$/);
+  await expect(async () => {
+    await page.clock.runFor(5);
+    expect(await purchaseButton.isVisible()).toBe(true);
+  }).toPass();
+
+  await purchaseButton.click({ force: true });
+  await page.clock.resume();
+
+  await purchaseButton.click({ trial: true });
+  await expect(phone.getText(/no purchase$/)).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/features/question-session/domain/sessionMachine';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/shared/domain/time';
 import { bank, getChoiceIndex } from './studyFixtures';
 import type { TestPhone } from './TestPhone';
 

@@ -3,6 +3,9 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
+/** A second tap within this interval is taken as part of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** RFC 3339 in UTC with milliseconds, so string order is time order. */
 export type Timestamp = string;
 

@@ -12,6 +12,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FontScaleLimit } from './Text';
 
 /** The centred column. A virtualised list uses it as its `contentContainerClassName`. */
@@ -51,9 +52,9 @@ export function Screen({
           className="border-t border-border bg-card"
           style={{ paddingBottom }}
         >
-          <View className={`${COLUMN_CLASSES} gap-2 px-4 py-3`}>
+          <DoubleTapGuard className={`${COLUMN_CLASSES} gap-2 px-4 py-3`}>
             <FontScaleLimit>{footer}</FontScaleLimit>
-          </View>
+          </DoubleTapGuard>
         </View>
       ) : (
         <View style={{ paddingBottom }} />

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { COLUMN_CLASSES } from './Screen';
 import { FontScaleLimit, Text } from './Text';
@@ -55,9 +56,9 @@ export function Sheet({
             {children}
           </ScrollView>
           {footer && (
-            <View className="gap-2 border-t border-border px-5 py-3">
+            <DoubleTapGuard className="gap-2 border-t border-border px-5 py-3">
               <FontScaleLimit>{footer}</FontScaleLimit>
-            </View>
+            </DoubleTapGuard>
           )}
         </View>
       </View>

@@ -9,6 +9,7 @@ export { Chip, ChipGroup } from './Chip';
 export { Companion } from './companion/Companion';
 export { CompanionMessage } from './companion/CompanionMessage';
 export { Deferred } from './Deferred';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, LoadingState, ReadErrorState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { StackHeader, TabHeader } from './Header';

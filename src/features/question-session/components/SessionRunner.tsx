@@ -1,6 +1,12 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { Button, Deferred, Screen, ScrollBody } from '../../../shared/ui';
+import {
+  Button,
+  Deferred,
+  DoubleTapGuard,
+  Screen,
+  ScrollBody,
+} from '../../../shared/ui';
 import { Explanation } from '../../explanation';
 import { ChoiceList, QuestionStem, useQuestion } from '../../question-bank';
 import type { Session } from '../../study-records';
@@ -33,14 +39,9 @@ export function SessionRunner({
 
   const footer = isRevealed ? (
     <View className="flex-row gap-2">
-      {/* The second tap of a double tap on 解答する must not save the question. */}
-      <View
-        className={
-          runner.isDebouncing ? 'pointer-events-none' : 'pointer-events-auto'
-        }
-      >
+      <DoubleTapGuard>
         <BookmarkToggle questionId={questionId} />
-      </View>
+      </DoubleTapGuard>
       <Button
         label={runner.isLastQuestion ? '結果を見る' : '次へ'}
         onPress={runner.goToNext}

@@ -1,7 +1,5 @@
 import { assign, fromPromise, setup } from 'xstate';
-
-/** 次へ replaces 解答する under the thumb, so it ignores the second tap of a double tap. */
-export const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../shared/domain/time';
 
 export interface Selection {
   questionId: string;
@@ -66,6 +64,7 @@ export function createSessionMachine(
       revealed: {
         initial: 'debouncing',
         states: {
+          // 次へ replaces 解答する under the thumb, so it ignores the second tap of a double tap.
           debouncing: { after: { [DOUBLE_TAP_INTERVAL_MS]: 'ready' } },
           ready: {
             on: {

@@ -43,7 +43,6 @@ export function useQuestionSession(session: Session, unansweredIds: string[]) {
     chosenIndex,
     isLastQuestion: remainingQuestionIds.length === 1,
     isRevealed: state.matches('revealed'),
-    isDebouncing: state.matches({ revealed: 'debouncing' }),
     isFinished: state.matches({ revealed: 'finished' }),
     chooseAnswer: (choiceIndex: number) =>
       send({ type: 'choose', choiceIndex }),

@@ -1,9 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createActor, SimulatedClock } from 'xstate';
-import {
-  createSessionMachine,
-  DOUBLE_TAP_INTERVAL_MS,
-} from '../domain/sessionMachine';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../shared/domain/time';
+import { createSessionMachine } from '../domain/sessionMachine';
 
 function startMachine() {
   const saveAnswer = jest.fn().mockResolvedValue(undefined);
