@@ -13,7 +13,7 @@ import {
   listSubmittedAnswers,
   type ExamSession,
 } from '../domain/ExamSession';
-import { addDuration, toggleChoice } from '../domain/responses';
+import { addDuration, setChoice } from '../domain/responses';
 
 /** The unsubmitted exam that this device started. No other device resumes or submits it. */
 export function findRunningExam(
@@ -41,9 +41,9 @@ export class Simulator {
     private readonly clock: Clock,
   ) {}
 
-  toggleChoice(questionId: string, choiceIndex: number): Promise<void> {
+  setChoice(questionId: string, choiceIndex: number | null): Promise<void> {
     return this.changeExam(({ responses }, time) => ({
-      responses: toggleChoice(responses, questionId, choiceIndex, time),
+      responses: setChoice(responses, questionId, choiceIndex, time),
     }));
   }
 

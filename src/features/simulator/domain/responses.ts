@@ -31,20 +31,17 @@ function putResponse(
 }
 
 /**
- * Selects `choiceIndex`, or clears it if it is selected. Changing a choice keeps its position in
+ * Selects `choiceIndex`; null clears the selection. Changing a choice keeps its position in
  * the selection order; clearing releases it.
  */
-export function toggleChoice(
+export function setChoice(
   responses: Responses,
   questionId: string,
-  choiceIndex: number,
+  choiceIndex: number | null,
   time: number,
 ): SessionResponse[] {
-  const { chosenIndex, firstSelectedAt, durationSec } = getResponse(
-    responses,
-    questionId,
-  );
-  if (chosenIndex === choiceIndex) {
+  const { firstSelectedAt, durationSec } = getResponse(responses, questionId);
+  if (choiceIndex === null) {
     return putResponse(responses, {
       questionId,
       chosenIndex: null,

@@ -61,8 +61,8 @@ export function useExamRunner(session: ExamSession) {
     isFlagged: session.flags.includes(questionId),
     isGridOpen: state.matches({ running: 'grid' }),
     isConfirming: state.matches({ running: 'confirming' }),
-    toggleChoice: (choiceIndex: number) =>
-      simulator.toggleChoice(questionId, choiceIndex).catch(showWriteError),
+    setChoice: (choiceIndex: number | null) =>
+      simulator.setChoice(questionId, choiceIndex).catch(showWriteError),
     toggleFlag: () => simulator.toggleFlag(questionId).catch(showWriteError),
     goToQuestion: (index: number) =>
       send({ type: 'goTo', questionIndex: index }),

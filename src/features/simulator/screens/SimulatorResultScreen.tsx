@@ -49,7 +49,7 @@ function ScoreSummary({
         message={
           isPassed
             ? `得点${PASS_PERCENT}%以上で合格だよ！本番もこの調子でいこう。`
-            : `合格には得点${PASS_PERCENT}%が必要だよ。落とした問題の解説から見直そう。`
+            : `合格には${PASS_PERCENT}%以上の得点が必要だよ。落とした問題の解説から見直そう。`
         }
       />
       {excessNumbers.length > 0 && (

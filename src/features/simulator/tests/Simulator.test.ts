@@ -43,7 +43,7 @@ function selectChoices(
 ) {
   return Promise.all(
     questionIds.map(id =>
-      simulator.toggleChoice(id, getChoiceIndex(id, isCorrect)),
+      simulator.setChoice(id, getChoiceIndex(id, isCorrect)),
     ),
   );
 }
@@ -76,10 +76,10 @@ describe('a running exam', () => {
   it('keeps concurrent selections, flags and visits through process death', async () => {
     const { device, simulator } = await startExam();
     await Promise.all([
-      simulator.toggleChoice(firstId, 2),
+      simulator.setChoice(firstId, 2),
       simulator.toggleFlag(firstId),
       simulator.recordVisit(firstId, 40, 1),
-      simulator.toggleChoice(secondId, 0),
+      simulator.setChoice(secondId, 0),
       simulator.toggleFlag(secondId),
     ]);
 

@@ -38,9 +38,9 @@ describe('a second device', () => {
   it('receives a submitted exam with its blanks and cleared selections', async () => {
     const { phone, tablet } = await startExamOnPhone();
     const simulator = createSimulator(phone);
-    await simulator.toggleChoice('R8-2-017', 0);
-    await simulator.toggleChoice('R8-2-018', 1);
-    await simulator.toggleChoice('R8-2-018', 1);
+    await simulator.setChoice('R8-2-017', 0);
+    await simulator.setChoice('R8-2-018', 1);
+    await simulator.setChoice('R8-2-018', null);
     await simulator.submitExam();
 
     await syncInOrder(phone, tablet);

@@ -7,7 +7,7 @@ import {
 import { sumBy } from '../../../shared/domain/collections';
 import { isCorrectChoice, type QuestionSummary } from '../../question-bank';
 import type { SessionResponse } from '../../study-records';
-import { addDuration, toggleChoice } from '../domain/responses';
+import { addDuration, setChoice } from '../domain/responses';
 import { listSlowestResults, scoreExam } from '../domain/scoreExam';
 import {
   createResponses,
@@ -90,7 +90,7 @@ describe('the selection order', () => {
   it('keeps the position of a changed choice', () => {
     const otherChoiceIndex = getChoiceIndex(firstId, false);
 
-    const changed = toggleChoice(responses, firstId, otherChoiceIndex, 100);
+    const changed = setChoice(responses, firstId, otherChoiceIndex, 100);
 
     expect(listExcessIds(changed)).toEqual([sevenSpecialisedIds[6]]);
   });
@@ -98,8 +98,8 @@ describe('the selection order', () => {
   it('releases the position of a cleared choice', () => {
     const choiceIndex = getChoiceIndex(firstId, true);
 
-    const cleared = toggleChoice(responses, firstId, choiceIndex, 100);
-    const reselected = toggleChoice(cleared, firstId, choiceIndex, 200);
+    const cleared = setChoice(responses, firstId, null, 100);
+    const reselected = setChoice(cleared, firstId, choiceIndex, 200);
 
     expect(listExcessIds(cleared)).toEqual([]);
     expect(listExcessIds(reselected)).toEqual([firstId]);
@@ -119,8 +119,14 @@ describe('the selection order', () => {
         const selections = new Map<QuestionSummary, number>();
         for (const { question, isCorrect, time } of taps) {
           const choiceIndex = getChoiceIndex(question.id, isCorrect);
-          actual = toggleChoice(actual, question.id, choiceIndex, time);
-          if (selections.get(question) === choiceIndex) {
+          const shouldClear = selections.get(question) === choiceIndex;
+          actual = setChoice(
+            actual,
+            question.id,
+            shouldClear ? null : choiceIndex,
+            time,
+          );
+          if (shouldClear) {
             selections.delete(question);
           } else {
             selections.set(question, choiceIndex);

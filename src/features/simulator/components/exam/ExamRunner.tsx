@@ -99,12 +99,12 @@ export function ExamRunner({ session }: { session: ExamSession }) {
         <ChoiceList
           question={question}
           chosenIndex={chosenIndex}
-          onChoose={runner.toggleChoice}
+          onChoose={runner.setChoice}
         />
         {chosenIndex !== null && (
           <TextLinkButton
             label="解答を取り消す"
-            onPress={() => runner.toggleChoice(chosenIndex)}
+            onPress={() => runner.setChoice(null)}
           />
         )}
       </ScrollBody>
