@@ -12,6 +12,7 @@ export { ResumeCard } from './components/ResumeCard';
 export { SessionLengthSection } from './components/SessionLengthSection';
 export { SessionLoader } from './components/SessionLoader';
 export { StartSessionFooter } from './components/StartSessionFooter';
+export { UnfinishedSessionNotice } from './components/UnfinishedSessionNotice';
 export { listRemainingQuestionIds } from './domain/missionProgress';
 export { REVIEW_STREAK_TARGET } from './domain/questionState';
 export type {

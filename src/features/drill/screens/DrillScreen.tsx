@@ -16,6 +16,7 @@ import { FIELD_LABELS, TOPIC_LABELS } from '../../question-bank';
 import {
   SessionLengthSection,
   StartSessionFooter,
+  UnfinishedSessionNotice,
   type FieldProgress,
 } from '../../study-records';
 import { useDrillSetup } from '../hooks/useDrillSetup';
@@ -58,6 +59,7 @@ export function DrillScreen({ route }: ScreenProps<'Drill'>) {
       }
     >
       <ScrollBody>
+        <UnfinishedSessionNotice mode="drill" />
         <Section title="分野">
           <View role="radiogroup" aria-label="分野">
             <ListCard>

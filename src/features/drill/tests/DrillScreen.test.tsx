@@ -2,6 +2,7 @@ import { readStoredSnapshot } from '../../../../__tests__/utils/readStoredSnapsh
 import { bank } from '../../../../__tests__/utils/studyFixtures';
 import { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import {
+  answerQuestion,
   findQuestionId,
   pressButton,
   pressControl,
@@ -29,6 +30,17 @@ async function startDrill(phone: TestPhone): Promise<string[]> {
 }
 
 describe('the drill screen', () => {
+  it('offers to continue the unfinished drill', async () => {
+    const phone = await launchWithRiversSelected();
+    const questionIds = await startDrill(phone);
+    await answerQuestion(phone, true);
+    await pressButton(phone, '中断する');
+
+    await pressButton(phone, /^続きから/);
+
+    expect(await findQuestionId(phone)).toBe(questionIds[1]);
+  });
+
   it('drills every question of the selected topics', async () => {
     const phone = await launchWithRiversSelected();
     await pressControl(phone, 'checkbox', /^ダム/);

@@ -5,7 +5,6 @@ import type { Exam } from '../../question-bank';
 import {
   getProgress,
   useQuestionStates,
-  useResumableSessions,
   useStartSession,
 } from '../../study-records';
 import {
@@ -36,10 +35,6 @@ export function useSessionSetup(exam: Exam) {
     progress: getProgress(exam.questions, states),
     countQuestions,
     questionCount: Math.min(countQuestions(options.filter), options.maxCount),
-    unfinishedSession: useResumableSessions().find(
-      ({ mode, examId, currentIndex }) =>
-        mode === 'practice' && examId === exam.id && currentIndex > 0,
-    ),
     startPractice: () =>
       startSession({
         mode: 'practice',

@@ -15,9 +15,9 @@ import {
 } from '../../question-bank';
 import {
   ProgressOverview,
-  ResumeCard,
   SessionLengthSection,
   StartSessionFooter,
+  UnfinishedSessionNotice,
 } from '../../study-records';
 import { useSessionSetup } from '../hooks/useSessionSetup';
 
@@ -35,7 +35,7 @@ const FILTER_OPTIONS = [
 export function SessionSetupScreen({ route }: ScreenProps<'SessionSetup'>) {
   const exam = useQuestionBank().getExam(route.params.examId);
   const setup = useSessionSetup(exam);
-  const { options, changeOptions, unfinishedSession } = setup;
+  const { options, changeOptions } = setup;
   return (
     <Screen
       header={<StackHeader title={formatExamName(exam)} />}
@@ -47,7 +47,7 @@ export function SessionSetupScreen({ route }: ScreenProps<'SessionSetup'>) {
       }
     >
       <ScrollBody>
-        {unfinishedSession && <ResumeCard session={unfinishedSession} />}
+        <UnfinishedSessionNotice mode="practice" examId={exam.id} />
         <Section title="順番">
           <ChipGroup
             label="順番"

@@ -6,7 +6,10 @@ import {
   StackHeader,
   Text,
 } from '../../../shared/ui';
-import { REVIEW_STREAK_TARGET } from '../../study-records';
+import {
+  REVIEW_STREAK_TARGET,
+  UnfinishedSessionNotice,
+} from '../../study-records';
 import { ReviewRow } from '../components/ReviewRow';
 import { ReviewTabs } from '../components/ReviewTabs';
 import { useReviewList } from '../hooks/useReviewList';
@@ -46,9 +49,12 @@ export function ReviewListScreen() {
         key={review.tab}
         header={
           hasRows && (
-            <Text size="xs" color="muted-foreground" className="px-1">
-              {hint}
-            </Text>
+            <>
+              <UnfinishedSessionNotice mode="review" />
+              <Text size="xs" color="muted-foreground" className="px-1">
+                {hint}
+              </Text>
+            </>
           )
         }
         items={review.rows}
