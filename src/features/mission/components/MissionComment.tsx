@@ -15,7 +15,7 @@ function getProposal(sources: readonly MissionSource[]): string {
       case 'weakField':
         return `${FIELD_LABELS[source.field]}は正答率${formatPercent(
           source.accuracyPercent,
-        )}だから、${count}問入れておいたよ。`;
+        )}で苦手だね。今日は${count}問あるよ。`;
       default:
         return '';
     }

@@ -41,7 +41,7 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <Text>
-        学習記録はこの端末に残り、そのまま学習を続けられます。もう一度ログインするまで、同期は止まります。
+        学習データはこの端末に残り、そのまま学習を続けられます。もう一度ログインするまで、同期は止まります。
       </Text>
     </Sheet>
   );
@@ -76,7 +76,7 @@ export function AccountActions() {
         <MenuRow
           icon={LogOut}
           label="ログアウト"
-          description="学習記録はこの端末に残ります"
+          description="学習データはこの端末に残ります"
           onPress={() => setOpenSheet('signOut')}
         />
         <MenuRow

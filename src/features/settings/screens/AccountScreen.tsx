@@ -11,6 +11,7 @@ import { useAccount, useSignIn, type Account } from '../../auth';
 import { SyncStatusCard } from '../../sync';
 import { AccountActions } from '../components/AccountActions';
 import { AccountCard } from '../components/AccountCard';
+import { GuestResetRow } from '../components/GuestResetRow';
 import { SignInBenefits } from '../components/SignInBenefits';
 
 function AccountBody({ account }: { account: Account }) {
@@ -18,7 +19,7 @@ function AccountBody({ account }: { account: Account }) {
     case 'guest':
       return (
         <>
-          <CompanionMessage message="ログインしておけば、大事な学習記録をなくさずにすむよ。" />
+          <CompanionMessage message="ログインしておけば、大事な学習データをなくさずにすむよ。" />
           <SignInBenefits />
           <Notice message="これまでの記録は、そのまま引き継がれます。ログインしなくても学習できます。" />
         </>
@@ -29,6 +30,7 @@ function AccountBody({ account }: { account: Account }) {
           <AccountCard account={account} />
           <Notice message="同じアカウントでログインすると、この端末の記録の同期を再開します。別のアカウントには引き継がれません。" />
           <SignInBenefits />
+          <GuestResetRow />
         </>
       );
     case 'signedIn':

@@ -29,7 +29,7 @@ import {
 const ACCOUNT_DESCRIPTIONS = {
   guest: 'ログインして記録を同期',
   signedIn: 'ログイン中',
-  signedOut: 'ログアウト中',
+  signedOut: 'ログアウト済み',
 };
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {

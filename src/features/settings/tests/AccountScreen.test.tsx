@@ -92,3 +92,19 @@ test('a failed account deletion stays signed in', async () => {
   expect(client.authAdapters.tokenStore.tokens).toBeDefined();
   expect(openUrl).not.toHaveBeenCalled();
 });
+
+test('a signed-out user returns the device to a guest without records', async () => {
+  const client = await fixture.createClient();
+  await client.answerQuestion('R8-2-001');
+  await client.auth.signOut();
+  const phone = await openAccountScreen(client);
+
+  await pressButton(phone, /^この端末から連携を外す/);
+  await pressButton(phone, '消して連携を外す');
+  await phone.launchApp();
+
+  expect(
+    await phone.screen.findByText('年度を選んで始めましょう'),
+  ).toBeVisible();
+  expect(phone.screen.queryByText('同期を一時停止中')).toBeNull();
+});

@@ -17,7 +17,7 @@ function PromptCard({ onDismiss }: { onDismiss: () => void }) {
       <View className="flex-row items-center gap-3">
         <IconTile glyph={CloudUpload} />
         <Text role="heading" isBold className="flex-1">
-          学習記録をバックアップ
+          学習データをバックアップ
         </Text>
       </View>
       <Text size="sm" color="muted-foreground">

@@ -9,9 +9,9 @@ import { useSyncStatus } from '../hooks/useSync';
 import { STATUS_DESCRIPTIONS } from './statusDescriptions';
 
 const REASONS: Record<PausedStatus, string> = {
-  signedOut: 'ログアウトしています',
+  signedOut: 'ログアウト済みです',
   unauthorized: '再ログインが必要です',
-  recordLimitExceeded: 'クラウドが満杯です',
+  recordLimitExceeded: '保存の上限に達しました',
 };
 
 export function SyncPausedBanner() {

@@ -21,7 +21,7 @@ const PAUSED = {
 } as const;
 
 const AUTOMATIC_SYNC_MESSAGE =
-  '学習記録は、同じアカウントの端末と自動で同期されます。';
+  '学習データは、同じアカウントの端末と自動で同期されます。';
 
 export const STATUS_DESCRIPTIONS: Record<SyncStatus, StatusDescription> = {
   guest: {
@@ -29,7 +29,7 @@ export const STATUS_DESCRIPTIONS: Record<SyncStatus, StatusDescription> = {
     tone: 'neutral',
     title: 'この端末だけに保存中',
     message:
-      'ログインすると、学習記録をクラウドに保存して、ほかの端末と同期できます。',
+      'ログインすると、学習データをクラウドに保存して、ほかの端末と同期できます。',
   },
   synced: {
     icon: CloudCheck,
@@ -64,7 +64,7 @@ export const STATUS_DESCRIPTIONS: Record<SyncStatus, StatusDescription> = {
   signedOut: {
     ...PAUSED,
     message:
-      'ログアウトしています。同じアカウントでログインすると、同期を再開します。',
+      'ログアウト済みです。同じアカウントでログインすると、同期を再開します。',
   },
   unauthorized: {
     ...PAUSED,

@@ -5,7 +5,7 @@ import type { TestPhone } from '../../../../__tests__/utils/TestPhone';
 import { pressButton } from '../../../../__tests__/utils/userActions';
 import { waitFor } from '@testing-library/react-native';
 
-const PROMPT_TITLE = '学習記録をバックアップ';
+const PROMPT_TITLE = '学習データをバックアップ';
 const QUESTION_ID = 'R8-2-001';
 
 const fixture = setUpSyncFixture();

@@ -29,7 +29,7 @@ test('a signed-out user signs in from the banner', async () => {
   await client.auth.signOut();
   const phone = await launchPhone(client);
   expect(await phone.screen.findByText(BANNER_TITLE)).toBeVisible();
-  expect(phone.screen.getByText('ログアウトしています')).toBeVisible();
+  expect(phone.screen.getByText('ログアウト済みです')).toBeVisible();
 
   await pressButton(phone, 'ログイン');
 
