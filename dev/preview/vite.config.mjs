@@ -1,4 +1,5 @@
 import { transformAsync } from '@babel/core';
+import path from 'node:path';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
@@ -44,7 +45,9 @@ export default defineConfig({
     emptyOutDir: true,
     minify: false,
     rolldownOptions: {
-      input: ['dev/preview/index.html', 'dev/preview/sample-history.html'],
+      input: ['index.html', 'sample-history.html'].map(fileName =>
+        path.join(import.meta.dirname, fileName),
+      ),
     },
   },
   clearScreen: false,
