@@ -83,9 +83,17 @@ test('a Pro user reviews', async ({ app, captureScreen }) => {
   await captureScreen('practice');
   await app.pressButton('分野別ドリル');
   await captureScreen('drill');
+  await app.pressButton('開始する');
+  await app.answerQuestion(1);
+  await app.pressButton('中断する');
+  await captureScreen('drill-unfinished');
   await app.pressButton('戻る');
   await app.pressButton('復習リスト');
   await captureScreen('review');
+  await app.pressButton('復習を始める');
+  await app.answerQuestion(1);
+  await app.pressButton('中断する');
+  await captureScreen('review-unfinished');
   await app.getControl('tab', /^保存した問題/).click();
   await captureScreen('review-empty');
   await app.pressButton('戻る');
@@ -223,6 +231,10 @@ test('a user visits the settings', async ({
   await app.pressButton(/^ログアウト/);
   await app.pressButton('ログアウトする');
   await app.getControl('button', 'ログイン').waitFor();
+  await dismissToast(app);
+  await captureScreen('account-signed-out');
+  await app.pressButton(/^この端末から連携を外す/);
+  await captureScreen('guest-reset');
   await app.launch();
   await app.getText('同期を一時停止中').waitFor();
   await captureScreen('sync-paused');
