@@ -13,9 +13,9 @@ function getProposal(sources: readonly MissionSource[]): string {
       case 'review':
         return `復習リストから${count}問、忘れないうちに解き直そう。`;
       case 'weakField':
-        return `${FIELD_LABELS[source.field]}は正答率${formatPercent(
+        return `苦手な${FIELD_LABELS[source.field]}（正答率${formatPercent(
           source.accuracyPercent,
-        )}で苦手だね。今日は${count}問あるよ。`;
+        )}）からは${count}問あるよ。`;
       default:
         return '';
     }

@@ -57,7 +57,7 @@ describe('モグ監督', () => {
     await pressButton(phone, '今日のミッション、あと10問');
 
     expect(
-      phone.screen.getByText(/復習リストから2問.*法規は正答率60%.*今日は3問/),
+      phone.screen.getByText(/復習リストから2問.*法規（正答率60%）からは3問/),
     ).toBeVisible();
   });
 
