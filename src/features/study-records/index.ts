@@ -14,7 +14,10 @@ export { SessionLoader } from './components/SessionLoader';
 export { StartSessionFooter } from './components/StartSessionFooter';
 export { UnfinishedSessionNotice } from './components/UnfinishedSessionNotice';
 export { listRemainingQuestionIds } from './domain/missionProgress';
-export { REVIEW_STREAK_TARGET } from './domain/questionState';
+export {
+  compareLastAnsweredAt,
+  REVIEW_STREAK_TARGET,
+} from './domain/questionState';
 export type {
   AnswerRecord,
   DailyMission,

@@ -1,10 +1,8 @@
 import type { RandomSource } from '../../../shared/application/ports';
-import {
-  compareStrings,
-  shuffleItems,
-} from '../../../shared/domain/collections';
+import { shuffleItems } from '../../../shared/domain/collections';
 import type { QuestionSummary } from '../../question-bank';
 import {
+  compareLastAnsweredAt,
   getAnswerStatus,
   type LocalQuestionState,
   type QuestionStates,
@@ -32,9 +30,7 @@ export function selectDrillQuestions(
     .sort((left, right) => getAccuracy(left) - getAccuracy(right));
   const correctStates = candidateStates
     .filter(state => getAnswerStatus(state) === 'correct')
-    .sort((left, right) =>
-      compareStrings(left.lastAnsweredAt ?? '', right.lastAnsweredAt ?? ''),
-    );
+    .sort(compareLastAnsweredAt);
 
   return [
     ...wrongStates.map(state => state.questionId),

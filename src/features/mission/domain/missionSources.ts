@@ -1,6 +1,6 @@
-import { compareStrings } from '../../../shared/domain/collections';
 import type { Field, QuestionSummary } from '../../question-bank';
 import {
+  compareLastAnsweredAt,
   getAnswerStatus,
   getReviewLists,
   listFieldProgress,
@@ -31,9 +31,7 @@ export function listMissionSources(
     getAnswerStatus(states.get(questionId));
   const { wrong, saved } = getReviewLists(questions, states);
   // An answer does not remove a saved question, so the list's own order would repeat daily.
-  saved.sort((left, right) =>
-    compareStrings(left.lastAnsweredAt ?? '', right.lastAnsweredAt ?? ''),
-  );
+  saved.sort(compareLastAnsweredAt);
   const weakFieldSources = rankWeakFields(listFieldProgress(questions, states))
     .slice(0, 1)
     .map(({ field, accuracyPercent }): MissionSource => {

@@ -66,6 +66,14 @@ function applyAnswer(
   };
 }
 
+/** Least recently answered first; an unanswered question precedes all others. */
+export function compareLastAnsweredAt(
+  left: LocalQuestionState,
+  right: LocalQuestionState,
+): number {
+  return compareStrings(left.lastAnsweredAt ?? '', right.lastAnsweredAt ?? '');
+}
+
 export function sortAnswers(answers: readonly AnswerRecord[]): AnswerRecord[] {
   return [...answers].sort(
     (left, right) =>

@@ -1,5 +1,6 @@
 import { compareStrings } from '../../../shared/domain/collections';
 import type { QuestionSummary } from '../../question-bank';
+import { compareLastAnsweredAt } from './questionState';
 import type { LocalQuestionState, QuestionStates } from './records';
 
 export interface ReviewLists {
@@ -17,9 +18,7 @@ export function getReviewLists(
   return {
     wrong: bankStates
       .filter(state => state.inReview)
-      .sort((left, right) =>
-        compareStrings(left.lastAnsweredAt ?? '', right.lastAnsweredAt ?? ''),
-      ),
+      .sort(compareLastAnsweredAt),
     saved: bankStates
       .filter(state => state.bookmarked)
       .sort((left, right) =>
