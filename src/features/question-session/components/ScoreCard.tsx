@@ -10,11 +10,14 @@ import {
 import { PASS_PERCENT } from '../../question-bank';
 import type { SessionSummary } from '../domain/summarizeSession';
 
-function getComment({ percent = 0, wrongQuestionIds }: SessionSummary): string {
+function getComment(
+  { wrongQuestionIds }: SessionSummary,
+  isPassing: boolean,
+): string {
   if (wrongQuestionIds.length === 0) {
     return '全問正解！文句なしの仕上がりだよ。';
   }
-  return percent >= PASS_PERCENT
+  return isPassing
     ? `合格ラインの${PASS_PERCENT}%に届いたね。間違えた問題も見直しておこう。`
     : 'おつかれさま！間違えた問題の解説を読めば、次は取れるよ。';
 }
@@ -51,7 +54,7 @@ export function ScoreCard({ title, summary }: ScoreCardProps) {
       </View>
       <CompanionMessage
         expression={isPassing ? 'cheering' : 'determined'}
-        message={getComment(summary)}
+        message={getComment(summary, isPassing)}
       />
     </Card>
   );
