@@ -1,5 +1,7 @@
 import type { AppConfig } from '../src/shared/application/AppConfig';
 
+export const CLIENT_ID = 'dobotore-app';
+
 /** `offset` moves every port, so that the browser tests can run beside `npm run dev`. */
 export function getDevPorts(offset = 0) {
   return {
@@ -16,7 +18,7 @@ export function createDevConfig(portOffset = 0): AppConfig {
   const unset = '（リリース設定で指定）';
   return {
     apiUrl: `http://localhost:${ports.api}`,
-    oidc: { issuer, clientId: 'dobotore-app', accountUrl: `${issuer}/account` },
+    oidc: { issuer, clientId: CLIENT_ID, accountUrl: `${issuer}/account` },
     seller: {
       name: unset,
       representative: unset,

@@ -1,8 +1,8 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import type { Configuration } from 'oidc-provider';
+import { CLIENT_ID } from '../devConfig';
 import { findTestLogin } from './testLogins';
 
-export const CLIENT_ID = 'dobotore-app';
 export const API_AUDIENCE = 'dobotore-api';
 export const PHONE_REDIRECT_URI = 'jp.dobotore.app:/oauthredirect';
 

@@ -1,10 +1,8 @@
 import { once } from 'node:events';
 import type Provider from 'oidc-provider';
 import type { InteractionResults } from 'oidc-provider';
-import {
-  CLIENT_ID,
-  createProviderConfiguration,
-} from './createProviderConfiguration';
+import { CLIENT_ID } from '../devConfig';
+import { createProviderConfiguration } from './createProviderConfiguration';
 import { renderAccountPage, renderLoginPage } from './pages';
 import { findTestLogin } from './testLogins';
 

@@ -1,10 +1,8 @@
 import { SignJWT } from 'jose';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
-import {
-  API_AUDIENCE,
-  CLIENT_ID,
-} from '../../../dev/auth/createProviderConfiguration';
+import { API_AUDIENCE } from '../../../dev/auth/createProviderConfiguration';
+import { CLIENT_ID } from '../../../dev/devConfig';
 import {
   InvalidGrantError,
   type AuthorizationClient,

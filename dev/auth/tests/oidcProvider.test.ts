@@ -8,7 +8,8 @@ import {
 } from '../../../__tests__/utils/backend/loopbackServer';
 import { InvalidGrantError } from '../../../src/features/auth';
 import { getDisplayName } from '../../../src/features/auth/domain/tokens';
-import { CLIENT_ID, PHONE_REDIRECT_URI } from '../createProviderConfiguration';
+import { CLIENT_ID } from '../../devConfig';
+import { PHONE_REDIRECT_URI } from '../createProviderConfiguration';
 import { OAuthClient } from '../OAuthClient';
 
 const fixture = setUpSyncFixture();
